@@ -1,0 +1,66 @@
+"""The JSON error shape, and the handlers that give it to every failure."""
+
+from http import HTTPStatus
+from typing import Any
+
+from flask import Flask, Response, current_app, jsonify
+from marshmallow import Schema, fields
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import HTTPException
+
+
+class ErrorSchema(Schema):
+    code = fields.String(required=True, metadata={"description": "Stable, in snake_case."})
+    message = fields.String(required=True)
+    details = fields.Dict(metadata={"description": "Validation messages by location and field."})
+
+
+class DomainError(Exception):
+    """A failure raised by a service. Each subclass sets its HTTP status and error code."""
+
+    status: HTTPStatus
+    code: str
+
+
+def build_error_response(
+    status: int, code: str, message: str, details: dict[str, Any] | None = None
+) -> Response:
+    body: dict[str, Any] = {"code": code, "message": message}
+    if details:
+        body["details"] = details
+    response = jsonify(body)
+    response.status_code = status
+    return response
+
+
+def handle_domain_error(error: DomainError) -> Response:
+    return build_error_response(error.status, error.code, str(error))
+
+
+def handle_http_error(error: HTTPException) -> Response:
+    default_response = error.get_response()
+    status = HTTPStatus(default_response.status_code)
+    # webargs attaches its validation messages to the exception as `data`.
+    details = getattr(error, "data", {}).get("messages")
+    response = build_error_response(
+        status, status.name.lower(), error.description or status.phrase, details
+    )
+    # Keeps headers such as Allow and Retry-After.
+    for name, value in default_response.headers:
+        response.headers.setdefault(name, value)
+    return response
+
+
+def handle_database_outage(error: Exception) -> Response:
+    current_app.logger.error("PostgreSQL is unavailable: %s", type(error).__name__)
+    return build_error_response(
+        HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", "The database is unavailable."
+    )
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(DomainError, handle_domain_error)
+    app.register_error_handler(HTTPException, handle_http_error)
+    app.register_error_handler(OperationalError, handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, handle_database_outage)

@@ -1,0 +1,41 @@
+import pytest
+from environs import EnvValidationError
+
+from fretleaf.app import create_app
+from fretleaf.config import load_config
+
+
+def test_health_is_ok_while_the_database_is_reachable(client):
+    assert client.get("/health").json == {"status": "ok"}
+
+
+def test_unknown_path_has_the_json_error_shape(client):
+    response = client.get("/unknown")
+
+    assert response.status_code == 404
+    assert response.json["code"] == "not_found"
+
+
+def test_wrong_method_keeps_the_allow_header(client):
+    assert "GET" in client.post("/health").headers["Allow"]
+
+
+def test_no_origin_is_allowed_by_default(client):
+    response = client.get("/health", headers={"Origin": "https://example.com"})
+
+    assert "Access-Control-Allow-Origin" not in response.headers
+
+
+def test_configured_origin_is_allowed(config):
+    client = create_app(config | {"CORS_ORIGINS": ["https://example.com"]}).test_client()
+
+    response = client.get("/health", headers={"Origin": "https://example.com"})
+
+    assert response.headers["Access-Control-Allow-Origin"] == "https://example.com"
+
+
+def test_missing_setting_is_named(monkeypatch):
+    monkeypatch.delenv("DATABASE_URL", raising=False)
+
+    with pytest.raises(EnvValidationError, match="DATABASE_URL"):
+        load_config()
