@@ -1,0 +1,12 @@
+export type { ChordTone, Degree } from "./degrees";
+export { listNameParts, type NamePart } from "./nameParts";
+export { type Chord, parseChord } from "./parseChord";
+export {
+  getPitchClass,
+  SEMITONES_PER_OCTAVE,
+  type SpelledNote,
+  type Spelling,
+  spellPitchClass,
+  toPitchClass,
+} from "./pitchClasses";
+export { transposeChordSymbol } from "./transposeChordSymbol";

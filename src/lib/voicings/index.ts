@@ -1,0 +1,2 @@
+export * from "./tunings";
+export * from "./types";
