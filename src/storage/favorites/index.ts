@@ -1,0 +1,18 @@
+export { getFavorite, markFavoriteRemoved, refreshFavorite, type Favorite } from "./cache";
+export {
+  addFavorites,
+  moveFavorite,
+  removeFavorite,
+  restoreFavorite,
+  setFavoriteCategory,
+} from "./edits";
+export {
+  countFavorites,
+  FAVORITE_SORT_ORDERS,
+  listFavorites,
+  listSavedSongRefs,
+  type FavoriteFilter,
+  type FavoriteListOptions,
+  type FavoriteSortOrder,
+  type FavoriteSummary,
+} from "./list";

@@ -1,0 +1,17 @@
+import type { SqlConnection } from "@/services/types";
+
+/** Commits what `operation` writes, or rolls all of it back when it or the commit fails. */
+export async function runTransaction<Result>(
+  connection: SqlConnection,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  await connection.executeStatement("BEGIN IMMEDIATE", []);
+  try {
+    const result = await operation();
+    await connection.executeStatement("COMMIT", []);
+    return result;
+  } catch (error) {
+    await connection.executeStatement("ROLLBACK", []);
+    throw error;
+  }
+}

@@ -1,0 +1,38 @@
+import { eq, inArray, sql } from "drizzle-orm";
+
+import { USER_SONG_REF_PREFIX } from "@/lib/songs";
+
+import { deleteRecords, matchLiveRecords, type Edit } from "./records";
+import { favorites, history, userSongs } from "./schema";
+
+const userSongRef = sql<string>`${USER_SONG_REF_PREFIX} || ${userSongs.id}`;
+const userSongArtist = sql<string>`coalesce(${userSongs.artist}, '')`;
+
+/**
+ * Makes the favorites and history entries of own songs follow those songs. Runs after an own song
+ * is saved or deleted, and after a pull. Copying a title is not an edit, since every device does it.
+ */
+export async function updateUserSongReferences(edit: Edit): Promise<void> {
+  const deletedSongRefs = edit.orm
+    .select({ songRef: userSongRef })
+    .from(userSongs)
+    .where(eq(userSongs.deleted, true));
+  await deleteRecords(edit, favorites, inArray(favorites.songRef, deletedSongRefs));
+  await deleteRecords(edit, history, inArray(history.songRef, deletedSongRefs));
+
+  await edit.orm
+    .update(favorites)
+    .set({
+      cachedTitle: userSongs.title,
+      cachedArtist: userSongArtist,
+      titleKey: userSongs.titleKey,
+      artistKey: userSongs.artistKey,
+    })
+    .from(userSongs)
+    .where(matchLiveRecords(favorites, eq(favorites.songRef, userSongRef)));
+  await edit.orm
+    .update(history)
+    .set({ title: userSongs.title, artist: userSongArtist })
+    .from(userSongs)
+    .where(matchLiveRecords(history, eq(history.songRef, userSongRef)));
+}

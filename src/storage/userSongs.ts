@@ -1,0 +1,138 @@
+import { eq } from "drizzle-orm";
+
+import { buildSearchKeys, buildUserSongRef, type Song, type SongSummary } from "@/lib/songs";
+
+import type { Database } from "./database";
+import { deleteRecords, editRecords, matchLiveRecords, stampInsert, stampUpdate } from "./records";
+import { notes, songPrefs, userSongs, type RecordType } from "./schema";
+import { matchFilterText } from "./textFilter";
+import { updateUserSongReferences } from "./userSongReferences";
+
+const SONG_AND_REFERENCE_TYPES: RecordType[] = ["userSongs", "favorites", "history"];
+
+type UserSongRow = typeof userSongs.$inferSelect;
+
+/** What the user types. An absent artist or key is "". */
+export interface UserSongFields {
+  title: string;
+  artist: string;
+  key: string;
+  body: string;
+}
+
+export interface UserSongEdit {
+  id: string;
+  fields: UserSongFields;
+  /** The song's `updatedAt` when the edit began. */
+  songUpdatedAt: number;
+}
+
+export interface UserSongSummary extends SongSummary {
+  id: string;
+}
+
+function buildPayload({ title, artist, key, body }: UserSongFields): Partial<UserSongRow> {
+  return {
+    title,
+    artist: artist || null,
+    key: key || null,
+    body,
+    ...buildSearchKeys(title, artist),
+  };
+}
+
+function buildSummary(row: Pick<UserSongRow, "id" | "title" | "artist">): UserSongSummary {
+  return {
+    id: row.id,
+    songRef: buildUserSongRef(row.id),
+    title: row.title,
+    artist: row.artist ?? "",
+    type: "chords",
+  };
+}
+
+/** Sorted by title. */
+export async function listUserSongs(
+  database: Database,
+  filterText = "",
+): Promise<UserSongSummary[]> {
+  const rows = await database.read((orm) =>
+    orm
+      .select({ id: userSongs.id, title: userSongs.title, artist: userSongs.artist })
+      .from(userSongs)
+      .where(matchLiveRecords(userSongs, matchFilterText(userSongs, filterText)))
+      .orderBy(userSongs.titleKey),
+  );
+  return rows.map(buildSummary);
+}
+
+export async function getUserSong(database: Database, id: string): Promise<Song | null> {
+  const [row] = await database.read((orm) =>
+    orm
+      .select()
+      .from(userSongs)
+      .where(matchLiveRecords(userSongs, eq(userSongs.id, id))),
+  );
+  if (!row) {
+    return null;
+  }
+  return {
+    ...buildSummary(row),
+    body: row.body,
+    key: row.key,
+    videoId: null,
+    updatedAt: row.updatedAt,
+  };
+}
+
+/** Stores all of `songs` or none, and returns their ids. */
+export function createUserSongs(database: Database, songs: UserSongFields[]): Promise<string[]> {
+  return editRecords(database, ["userSongs"], async (edit) => {
+    const ids: string[] = [];
+    for (const fields of songs) {
+      const id = database.generateUuid();
+      await edit.orm
+        .insert(userSongs)
+        .values({ ...buildPayload(fields), id, createdAt: edit.time, ...stampInsert(edit) });
+      ids.push(id);
+    }
+    return ids;
+  });
+}
+
+/** Also brings back a song that another device deleted during the edit. */
+export function updateUserSong(
+  database: Database,
+  { id, fields, songUpdatedAt }: UserSongEdit,
+): Promise<void> {
+  return editRecords(database, SONG_AND_REFERENCE_TYPES, async (edit) => {
+    const [row] = await edit.orm.select().from(userSongs).where(eq(userSongs.id, id));
+    if (!row) {
+      throw new Error(`No user song has id ${id}`);
+    }
+    // If a sync stored a version that the editor never showed, a null base makes the server keep it.
+    const baseUpdatedAt = row.updatedAt === songUpdatedAt ? row.baseUpdatedAt : null;
+    const createdAt = row.deleted ? edit.time : row.createdAt;
+
+    await edit.orm
+      .update(userSongs)
+      .set({ ...buildPayload(fields), baseUpdatedAt, createdAt, ...stampUpdate(edit, userSongs) })
+      .where(eq(userSongs.id, id));
+    await updateUserSongReferences(edit);
+  });
+}
+
+/** Deletes the song with its favorite, history entries, note and prefs. */
+export function deleteUserSong(database: Database, id: string): Promise<void> {
+  const songRef = buildUserSongRef(id);
+  return editRecords(
+    database,
+    [...SONG_AND_REFERENCE_TYPES, "notes", "songPrefs"],
+    async (edit) => {
+      await deleteRecords(edit, userSongs, eq(userSongs.id, id));
+      await deleteRecords(edit, notes, eq(notes.songRef, songRef));
+      await deleteRecords(edit, songPrefs, eq(songPrefs.songRef, songRef));
+      await updateUserSongReferences(edit);
+    },
+  );
+}
