@@ -24,6 +24,7 @@ def config(database_url):
         for name, value in read_dev_settings().items():
             patch.setenv(name, value)
         patch.setenv("DATABASE_URL", database_url)
+        patch.setenv("REDIS_KEY_PREFIX", f"fretleaf_test_{os.getpid()}")
         return load_config()
 
 

@@ -1,19 +1,19 @@
 """The application factory."""
 
-from pathlib import Path
-
 from flask import Flask
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from fretleaf.accounts.registration import register_accounts
 from fretleaf.api import create_api
-from fretleaf.config import Config, build_sqlalchemy_url, load_config
+from fretleaf.catalog.commands import catalog_commands
+from fretleaf.catalog.routes import blueprint as catalog_blueprint
+from fretleaf.config import Config, load_config
+from fretleaf.database import register_database
 from fretleaf.errors import register_error_handlers
-from fretleaf.extensions import db, migrate
 from fretleaf.health.routes import blueprint as health_blueprint
+from fretleaf.sync.registration import register_sync
 from fretleaf.task_queue import register_task_queue
-
-MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 
 
 def create_app(config: Config | None = None) -> Flask:
@@ -26,19 +26,16 @@ def create_app(config: Config | None = None) -> Flask:
 
     api = create_api(app)
     api.register_blueprint(health_blueprint)
+    api.register_blueprint(catalog_blueprint)
+    register_accounts(app, api)
+    register_sync(app, api)
+    app.cli.add_command(catalog_commands)
 
     # After create_api, so that these replace flask-smorest's own handler.
     register_error_handlers(app)
     CORS(app, origins=app.config["CORS_ORIGINS"])
     register_proxy_headers(app)
     return app
-
-
-def register_database(app: Flask) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = build_sqlalchemy_url(app.config["DATABASE_URL"])
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {"pool_pre_ping": True, "hide_parameters": True}
-    db.init_app(app)
-    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
 
 
 def register_proxy_headers(app: Flask) -> None:

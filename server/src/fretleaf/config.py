@@ -6,6 +6,8 @@ from environs import Env
 from marshmallow.validate import Range
 from sqlalchemy import make_url
 
+from fretleaf.accounts.config import read_account_settings
+
 Config = dict[str, Any]
 
 
@@ -21,8 +23,10 @@ def load_config() -> Config:
     config = {
         "DATABASE_URL": env.str("DATABASE_URL"),
         "REDIS_URL": env.str("REDIS_URL"),
+        "REDIS_KEY_PREFIX": env.str("REDIS_KEY_PREFIX", "fretleaf"),
         "CORS_ORIGINS": env.list("CORS_ORIGINS", []),
         "PROXY_COUNT": env.int("PROXY_COUNT", 0, validate=Range(min=0)),
+        **read_account_settings(env),
     }
     env.seal()
     return config

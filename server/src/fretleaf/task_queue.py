@@ -14,5 +14,6 @@ def register_task_queue(app: Flask) -> None:
 
     celery = Celery(app.name, task_cls=AppContextTask, broker=app.config["REDIS_URL"])
     celery.conf.task_ignore_result = True
+    celery.conf.task_default_queue = f"{app.config['REDIS_KEY_PREFIX']}:tasks"
     celery.set_default()
     app.extensions["celery"] = celery

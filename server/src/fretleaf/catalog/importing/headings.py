@@ -1,0 +1,61 @@
+"""Reads the title, artist and key of a plain text sheet, which has no directives."""
+
+import re
+from itertools import takewhile
+
+from fretleaf.catalog.importing.notation import has_notation
+
+LABELLED_LINE = re.compile(r"(title|song|artist|band|by|key)\s*:(.+)", re.IGNORECASE)
+FIELDS_BY_LABEL = {"song": "title", "band": "artist", "by": "artist", "key": "original_key"}
+SECTION_OR_SETTING = re.compile(
+    r"[\[{#].*|.*:|(intro|verse|chorus|capo)[\s\d]*|(intro|capo|tuning|tempo|time)\s*:.*",
+    re.IGNORECASE,
+)
+NAME_SEPARATOR = re.compile(r" [-\N{EN DASH}\N{EM DASH}] | (?:chords|tabs?) by ", re.IGNORECASE)
+BYLINE_PREFIX = re.compile(r"^by ", re.IGNORECASE)
+MAX_HEADING_LINE_COUNT = 2
+
+
+def read_heading_fields(text: str, file_stem: str) -> dict[str, str]:
+    """Prefer labelled lines, then an "Artist - Title" file name, the opening lines, any name."""
+    lines = (" ".join(line.split()) for line in text.strip().splitlines())
+    preamble = list(takewhile(lambda line: not has_notation(line), lines))
+    name_fields = read_file_name(file_stem)
+    if "artist" not in name_fields:
+        name_fields |= read_opening_lines(preamble)
+    return name_fields | read_labelled_lines(preamble)
+
+
+def read_file_name(file_stem: str) -> dict[str, str]:
+    name = file_stem.replace("_", " ")
+    artist, separator, title = name.replace("\N{EN DASH}", "-").partition(" - ")
+    return {"title": title, "artist": artist} if separator else {"title": name}
+
+
+def read_opening_lines(preamble: list[str]) -> dict[str, str]:
+    """Read "Title", "Title - Artist", or a title above an artist."""
+    heading = list(takewhile(is_name, preamble))
+    if len(heading) > MAX_HEADING_LINE_COUNT:
+        return {}
+    if len(heading) == 1:
+        heading = NAME_SEPARATOR.split(heading[0], maxsplit=1)
+    match heading:
+        case [title, artist]:
+            return {"title": title, "artist": BYLINE_PREFIX.sub("", artist)}
+        case [title]:
+            return {"title": title}
+    return {}
+
+
+def read_labelled_lines(preamble: list[str]) -> dict[str, str]:
+    fields: dict[str, str] = {}
+    for match in filter(None, map(LABELLED_LINE.fullmatch, preamble)):
+        label = match[1].lower()
+        fields.setdefault(FIELDS_BY_LABEL.get(label, label), match[2])
+    return fields
+
+
+def is_name(line: str) -> bool:
+    if LABELLED_LINE.fullmatch(line) or SECTION_OR_SETTING.fullmatch(line):
+        return False
+    return any(character.isalnum() for character in line)
