@@ -32,6 +32,11 @@ export const UKULELE_TUNINGS: Record<UkuleleTuningId, Tuning> = {
   baritone: [50, 55, 59, 64],
 };
 
+export const STANDARD_TUNINGS = {
+  guitar: GUITAR_TUNINGS.standard,
+  ukulele: UKULELE_TUNINGS.standard,
+};
+
 /** Uses flats if the first string has an accidental (Eb Ab Db Gb Bb Eb), else sharps (D A D F# A D). */
 export function listStringNames(tuning: Tuning): string[] {
   const sharpNames = tuning.map((midiNote) => spellPitchClass(midiNote, "sharp"));

@@ -3,6 +3,8 @@ import type { Chord, ChordTone } from "@/lib/chords";
 import type { Tuning } from "./tunings";
 
 export const INSTRUMENTS = ["guitar", "piano", "ukulele"] as const;
+export const MIN_VARIATION_COUNT = 3;
+export const MAX_VARIATION_COUNT = 8;
 
 export type Instrument = (typeof INSTRUMENTS)[number];
 export type FrettedInstrument = Exclude<Instrument, "piano">;
@@ -36,8 +38,8 @@ export type PianoVoicingKind =
   | "firstInversion"
   | "secondInversion"
   | "thirdInversion"
+  | "fourthInversion"
   | "otherInversion"
-  | "addedBass"
   | "twoHands";
 
 export interface PianoVoicing {
@@ -50,11 +52,25 @@ export interface PianoVoicing {
   omittedTones: ChordTone[];
 }
 
-export interface FrettedChordShape {
-  name: string;
+export type Voicing = FrettedVoicing | PianoVoicing;
+
+/** The content of a ChordPro `{define}` directive. */
+export interface VoicingDefinition {
+  /** Absolute frets, with -1 for muted. */
+  frets?: readonly number[] | null;
+  fingers?: readonly number[] | null;
+  /** Semitones above the root. */
+  keys?: readonly number[] | null;
+}
+
+export interface FrettedQuery {
   chord: Chord;
   instrument: FrettedInstrument;
   tuning: Tuning;
+}
+
+export interface FrettedChordShape extends FrettedQuery {
+  name: string;
   variations: FrettedVoicing[];
 }
 

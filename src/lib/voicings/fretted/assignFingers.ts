@@ -1,0 +1,104 @@
+import { OPEN } from "./frets";
+import { getHandCost } from "./handCost";
+import { isUnobstructed, type Placement } from "./placements";
+
+/** Every ascending choice of fingers, indexed by the number of placements. */
+const FINGER_COMBINATIONS = [
+  [[]],
+  [[1], [2], [3]],
+  [
+    [1, 2],
+    [1, 3],
+    [1, 4],
+    [2, 3],
+  ],
+  [
+    [1, 2, 3],
+    [1, 2, 4],
+    [1, 3, 4],
+    [2, 3, 4],
+  ],
+  [[1, 2, 3, 4]],
+];
+const MIN_UPPER_BARRE_STRING_COUNT = 3;
+/** Up to this fret, a single pressed note takes the finger with the fret's number. */
+const LAST_FRET_WITH_OWN_FINGER = 3;
+
+/** One placement for each pressed string, ordered by fret and then from bass to treble. */
+function listSingleNotes(frets: number[]): Placement[] {
+  const notes: Placement[] = [];
+  frets.forEach((fret, index) => {
+    if (fret > OPEN)
+      notes.push({ fret, finger: 0, firstStringIndex: index, lastStringIndex: index });
+  });
+  return notes.sort((first, second) => first.fret - second.fret);
+}
+
+/** Merges `notes` of one fret. A flat finger also damps any open string on its treble side. */
+function mergeIntoBarre(notes: Placement[], frets: number[]): Placement | null {
+  const first = notes[0];
+  const last = notes[notes.length - 1];
+  if (!first || !last || first === last || frets.includes(OPEN, first.firstStringIndex))
+    return null;
+  const barre = { ...first, lastStringIndex: last.lastStringIndex };
+  return isUnobstructed(barre, frets) ? barre : null;
+}
+
+function applyIndexBarre(placements: Placement[], frets: number[]): Placement[] | null {
+  const lowestNotes = placements.filter(({ fret }) => fret === placements[0]?.fret);
+  const barre = mergeIntoBarre(lowestNotes, frets);
+  return barre && [barre, ...placements.slice(lowestNotes.length)];
+}
+
+/** Lays the last finger across the three treble strings, as in x32333. */
+function applyUpperBarre(placements: Placement[], frets: number[]): Placement[] | null {
+  const firstStringIndex = frets.length - MIN_UPPER_BARRE_STRING_COUNT;
+  const notes = placements.slice(-MIN_UPPER_BARRE_STRING_COUNT);
+  const isTrebleRun =
+    notes.length === MIN_UPPER_BARRE_STRING_COUNT &&
+    notes.every(
+      (note) => note.fret === frets[firstStringIndex] && note.firstStringIndex >= firstStringIndex,
+    );
+  const barre = isTrebleRun ? mergeIntoBarre(notes, frets) : null;
+  return barre && [...placements.slice(0, -MIN_UPPER_BARRE_STRING_COUNT), barre];
+}
+
+function listGroupings(notes: Placement[], frets: number[]): Placement[][] {
+  const groupings = [notes, applyIndexBarre(notes, frets), applyUpperBarre(notes, frets)];
+  return groupings.filter((grouping) => grouping !== null);
+}
+
+function findEasiestPlacements(groupings: Placement[][]): Placement[] | null {
+  let easiestPlacements: Placement[] | null = null;
+  let lowestCost = Infinity;
+  for (const grouping of groupings) {
+    for (const fingers of FINGER_COMBINATIONS[grouping.length] ?? []) {
+      const placements = grouping.map((group, index) => ({
+        ...group,
+        finger: fingers[index] ?? 0,
+      }));
+      const cost = getHandCost(placements);
+      if (cost >= lowestCost) continue;
+      easiestPlacements = placements;
+      lowestCost = cost;
+    }
+  }
+  return easiestPlacements;
+}
+
+function findFinger(placements: Placement[], fret: number, stringIndex: number): number {
+  const placement = placements.find(
+    (candidate) => candidate.fret === fret && stringIndex <= candidate.lastStringIndex,
+  );
+  return placement?.finger ?? 0;
+}
+
+/** The easiest finger for each string, or null if four fingers cannot hold `frets`. */
+export function assignFingers(frets: number[]): number[] | null {
+  const notes = listSingleNotes(frets);
+  if (notes.length === 1 && frets.every((fret) => fret <= LAST_FRET_WITH_OWN_FINGER)) {
+    return frets.map((fret) => Math.max(fret, 0));
+  }
+  const placements = findEasiestPlacements(listGroupings(notes, frets));
+  return placements && frets.map((fret, stringIndex) => findFinger(placements, fret, stringIndex));
+}

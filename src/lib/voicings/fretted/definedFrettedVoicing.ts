@@ -1,0 +1,67 @@
+import { findChordNote } from "@/lib/voicings/tones";
+import { listStringNames, STANDARD_TUNINGS } from "@/lib/voicings/tunings";
+import type {
+  Fingering,
+  FrettedQuery,
+  FrettedVoicing,
+  VoicingDefinition,
+} from "@/lib/voicings/types";
+
+import { assignFingers } from "./assignFingers";
+import { findFamiliarShape } from "./familiarShapes";
+import { listPitches, MUTED, OPEN } from "./frets";
+import { createFrettedVoicing } from "./frettedVoicings";
+import { isUnobstructed, listPlacements } from "./placements";
+
+const MAX_DEFINED_FRET = 24;
+
+function fitsInstrument(frets: number[], { chord, instrument, tuning }: FrettedQuery): boolean {
+  const areFretsValid = frets.every(
+    (fret) => Number.isInteger(fret) && fret >= MUTED && fret <= MAX_DEFINED_FRET,
+  );
+  const pitches = listPitches(frets, tuning);
+  if (frets.length !== tuning.length || !areFretsValid || pitches.length === 0) return false;
+  // A note outside the chord is the author's choice in standard tuning, and a mismatch in others.
+  const isStandard =
+    listStringNames(tuning).join() === listStringNames(STANDARD_TUNINGS[instrument]).join();
+  return isStandard || pitches.every((pitch) => findChordNote(chord, pitch));
+}
+
+/** Whether each pressed string has a finger, and each finger holds one fret. */
+function isFingeringComplete({ frets, fingers }: Fingering): boolean {
+  const placements = listPlacements({ frets, fingers }).filter((placement) =>
+    isUnobstructed(placement, frets),
+  );
+  return frets.every(
+    (fret, index) =>
+      fret <= OPEN ||
+      placements.some(
+        (placement) => placement.finger === fingers[index] && placement.fret === fret,
+      ),
+  );
+}
+
+function resolveFingers(
+  frets: number[],
+  definition: VoicingDefinition,
+  query: FrettedQuery,
+): number[] {
+  const fingers = frets.map((fret, index) =>
+    fret > OPEN ? (definition.fingers?.[index] ?? 0) : 0,
+  );
+  if (isFingeringComplete({ frets, fingers })) return fingers;
+  return findFamiliarShape(frets, query)?.fingers ?? assignFingers(frets) ?? frets.map(() => 0);
+}
+
+/**
+ * Returns null if `definition` does not fit the instrument and tuning. Absent or contradictory
+ * fingers are assigned; all are 0 for a shape that four fingers cannot hold.
+ */
+export function buildDefinedFrettedVoicing(
+  query: FrettedQuery,
+  definition: VoicingDefinition,
+): FrettedVoicing | null {
+  const frets = [...(definition.frets ?? [])];
+  if (!fitsInstrument(frets, query)) return null;
+  return createFrettedVoicing({ frets, fingers: resolveFingers(frets, definition, query) }, query);
+}

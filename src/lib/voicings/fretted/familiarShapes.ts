@@ -1,0 +1,78 @@
+import { toPitchClass } from "@/lib/chords";
+import type { Tuning } from "@/lib/voicings/tunings";
+import type { FrettedQuery } from "@/lib/voicings/types";
+
+import { getLowestFret, MUTED, OPEN } from "./frets";
+import { GUITAR_SHAPE_TABLES } from "./guitarShapes";
+import { parseShape } from "./shapeTable";
+import { UKULELE_SHAPE_TABLE } from "./ukuleleShapes";
+
+type ShapeKind = "fixed" | "movable";
+
+export interface FamiliarShape {
+  kind: ShapeKind;
+  symbol: string;
+  tuning: Tuning;
+  fingers: number[];
+  /** Subtracted from the cost of a voicing with this shape. */
+  bonus: number;
+}
+
+const BONUSES = {
+  fixed: { usual: 12, alternative: 7 },
+  movable: { usual: 5, alternative: 3 },
+};
+/** Greater than the number of distinct fret values. */
+const KEY_RADIX = 32;
+
+/** Encodes `frets` as an integer. A movable shape has the same key at every position. */
+function getShapeKey(frets: number[], kind: ShapeKind): number {
+  const origin = kind === "movable" ? getLowestFret(frets) : OPEN;
+  return frets.reduce((key, fret) => key * KEY_RADIX + (fret === MUTED ? 0 : fret - origin + 1), 1);
+}
+
+function indexShapes(kind: ShapeKind): Map<number, FamiliarShape[]> {
+  const shapesByKey = new Map<number, FamiliarShape[]>();
+  for (const table of [...GUITAR_SHAPE_TABLES, UKULELE_SHAPE_TABLE]) {
+    for (const [symbol, notations] of Object.entries(table[kind])) {
+      notations.map(parseShape).forEach(({ frets, fingers }, index) => {
+        const key = getShapeKey(frets, kind);
+        const bonus = index === 0 ? BONUSES[kind].usual : BONUSES[kind].alternative;
+        const shape = { kind, symbol, tuning: table.tuning, fingers, bonus };
+        shapesByKey.set(key, [...(shapesByKey.get(key) ?? []), shape]);
+      });
+    }
+  }
+  return shapesByKey;
+}
+
+const SHAPE_INDEXES = { fixed: indexShapes("fixed"), movable: indexShapes("movable") };
+
+/** Whether the two tunings differ by one interval, octaves aside, on every sounding string. */
+function areTuningsParallel(first: Tuning, second: Tuning, frets: number[]): boolean {
+  const offsets = first
+    .map((pitch, index) => toPitchClass(pitch - (second[index] ?? 0)))
+    .filter((_, index) => frets[index] !== MUTED);
+  return offsets.every((offset) => offset === offsets[0]);
+}
+
+function findExactShape(
+  frets: number[],
+  tuning: Tuning,
+  kind: ShapeKind,
+): FamiliarShape | undefined {
+  if (kind === "movable" && frets.includes(OPEN)) return undefined;
+  const shapes = SHAPE_INDEXES[kind].get(getShapeKey(frets, kind));
+  return shapes?.find((shape) => areTuningsParallel(shape.tuning, tuning, frets));
+}
+
+/** The table entry for `frets`. A guitar slash chord may add open bass strings to it, as D/A does. */
+export function findFamiliarShape(frets: number[], query: FrettedQuery): FamiliarShape | undefined {
+  const { chord, instrument, tuning } = query;
+  const shape = findExactShape(frets, tuning, "fixed") ?? findExactShape(frets, tuning, "movable");
+  if (shape || !chord.bass || instrument !== "guitar") return shape;
+  const bassIndex = frets.findIndex((fret) => fret !== MUTED);
+  if (frets[bassIndex] !== OPEN) return undefined;
+  const upperFrets = frets.map((fret, index) => (index === bassIndex ? MUTED : fret));
+  return findFamiliarShape(upperFrets, query);
+}

@@ -1,0 +1,115 @@
+import { type SpelledNote, toPitchClass } from "@/lib/chords";
+import type { FrettedQuery } from "@/lib/voicings/types";
+
+import { MUTED, OPEN } from "./frets";
+import { MAX_FRET, type SearchRules } from "./searchRules";
+
+const MAX_FRET_SPAN = 3;
+
+interface StringNote {
+  fret: number;
+  isOpen: boolean;
+  pitch: number;
+  pitchClassBit: number;
+}
+
+/** Summary of the strings assigned so far. */
+interface SearchState {
+  /** Bit set of the required pitch classes that do not sound yet. */
+  missingMask: number;
+  missingCount: number;
+  soundingCount: number;
+  /** 0 until a string is pressed. */
+  highestFret: number;
+  /** Bounds for the remaining strings. */
+  maxFret: number;
+  minPitch: number;
+  canMuteInnerString: boolean;
+}
+
+function toMask(notes: readonly SpelledNote[]): number {
+  return notes.reduce((mask, note) => mask | (1 << note.pitchClass), 0);
+}
+
+function listAllowedNotes(openPitch: number, allowedMask: number): StringNote[] {
+  const notes: StringNote[] = [];
+  for (let fret = OPEN; fret <= MAX_FRET; fret++) {
+    const pitch = openPitch + fret;
+    const pitchClassBit = 1 << toPitchClass(pitch);
+    if (pitchClassBit & allowedMask)
+      notes.push({ fret, isOpen: fret === OPEN, pitch, pitchClassBit });
+  }
+  return notes;
+}
+
+/** Returns null if `note` lies below the bass or out of the hand's reach. */
+function addNote(
+  state: SearchState,
+  note: StringNote,
+  isBass: boolean,
+  rules: SearchRules,
+): SearchState | null {
+  const highestFret = Math.max(state.highestFret, note.fret);
+  const openStringMaxFret = highestFret > 0 ? rules.maxFretWithOpenTreble : state.maxFret;
+  const maxFret = Math.min(
+    state.maxFret,
+    note.isOpen ? openStringMaxFret : note.fret + MAX_FRET_SPAN,
+  );
+  if (highestFret > maxFret || note.pitch < state.minPitch) return null;
+  return {
+    missingMask: state.missingMask & ~note.pitchClassBit,
+    missingCount: state.missingCount - (state.missingMask & note.pitchClassBit ? 1 : 0),
+    soundingCount: state.soundingCount + 1,
+    highestFret,
+    maxFret,
+    minPitch: isBass ? note.pitch : state.minPitch,
+    canMuteInnerString: state.canMuteInnerString,
+  };
+}
+
+/**
+ * Lists every fret combination that sounds only notes of the chord and satisfies `rules` and the
+ * bass, span and muting rules. Fingers are not considered.
+ */
+export function searchFrets(query: FrettedQuery, rules: SearchRules): number[][] {
+  const { chord, tuning } = query;
+  const isGuitar = query.instrument === "guitar";
+  const bassMask = toMask([chord.bass ?? chord.root]);
+  const allowedMask = toMask(chord.tones) | bassMask;
+  const notesByString = tuning.map((openPitch) => listAllowedNotes(openPitch, allowedMask));
+  const frets = tuning.map(() => MUTED);
+  const results: number[][] = [];
+
+  function visitString(stringIndex: number, state: SearchState, canBeOpen: boolean): void {
+    const notes = notesByString[stringIndex];
+    if (!notes || state.missingCount > tuning.length - stringIndex) return;
+    const isBass = isGuitar && state.soundingCount === 0;
+    for (const note of notes) {
+      if ((isBass && note.pitchClassBit !== bassMask) || (note.isOpen && !canBeOpen)) continue;
+      const next = addNote(state, note, isBass, rules);
+      if (!next) continue;
+      frets[stringIndex] = note.fret;
+      if (next.missingCount === 0 && next.soundingCount >= rules.minStringCount) {
+        results.push(frets.slice());
+      }
+      visitString(stringIndex + 1, next, true);
+      if (next.canMuteInnerString && (rules.canMuteAnyInnerString || (isBass && !note.isOpen))) {
+        // A muted inner string needs a finger on an adjacent string to damp it.
+        visitString(stringIndex + 2, { ...next, canMuteInnerString: false }, !note.isOpen);
+      }
+    }
+    frets[stringIndex] = MUTED;
+  }
+
+  const initialState: SearchState = {
+    missingMask: toMask(rules.requiredNotes),
+    missingCount: new Set(rules.requiredNotes.map((note) => note.pitchClass)).size,
+    soundingCount: 0,
+    highestFret: 0,
+    maxFret: MAX_FRET,
+    minPitch: 0,
+    canMuteInnerString: isGuitar,
+  };
+  tuning.forEach((_, firstStringIndex) => visitString(firstStringIndex, initialState, true));
+  return results;
+}
