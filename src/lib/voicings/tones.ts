@@ -18,6 +18,10 @@ export function isExtendedChord(chord: Chord): boolean {
   return chord.tones.length >= MIN_EXTENDED_TONE_COUNT;
 }
 
+export function hasNonChordBass({ bass, tones }: Chord): boolean {
+  return bass !== null && tones.every((tone) => tone.pitchClass !== bass.pitchClass);
+}
+
 /** Whether players normally omit `tone`, as they do the third of a dominant eleventh. */
 export function isAvoidedTone(tone: ChordTone, chord: Chord): boolean {
   if (!tone.isOptional) return false;

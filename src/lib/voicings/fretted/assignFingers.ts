@@ -1,6 +1,6 @@
 import { OPEN } from "./frets";
 import { getHandCost } from "./handCost";
-import { isUnobstructed, type Placement } from "./placements";
+import { FINGERS, isUnobstructed, type Placement } from "./placements";
 
 /** Every ascending choice of fingers, indexed by the number of placements. */
 const FINGER_COMBINATIONS = [
@@ -20,7 +20,7 @@ const FINGER_COMBINATIONS = [
   ],
   [[1, 2, 3, 4]],
 ];
-const MIN_UPPER_BARRE_STRING_COUNT = 3;
+const UPPER_BARRE_STRING_COUNTS = [2, 3];
 /** Up to this fret, a single pressed note takes the finger with the fret's number. */
 const LAST_FRET_WITH_OWN_FINGER = 3;
 
@@ -50,21 +50,29 @@ function applyIndexBarre(placements: Placement[], frets: number[]): Placement[] 
   return barre && [barre, ...placements.slice(lowestNotes.length)];
 }
 
-/** Lays the last finger across the three treble strings, as in x32333. */
-function applyUpperBarre(placements: Placement[], frets: number[]): Placement[] | null {
-  const firstStringIndex = frets.length - MIN_UPPER_BARRE_STRING_COUNT;
-  const notes = placements.slice(-MIN_UPPER_BARRE_STRING_COUNT);
-  const isTrebleRun =
-    notes.length === MIN_UPPER_BARRE_STRING_COUNT &&
-    notes.every(
-      (note) => note.fret === frets[firstStringIndex] && note.firstStringIndex >= firstStringIndex,
-    );
+/** Lays the last finger across the top `stringCount` strings, as in x32333. */
+function applyUpperBarre(
+  placements: Placement[],
+  frets: number[],
+  stringCount: number,
+): Placement[] | null {
+  const firstStringIndex = frets.length - stringCount;
+  const notes = placements.slice(-stringCount);
+  const isTrebleRun = notes.every(
+    (note) => note.fret === frets[firstStringIndex] && note.firstStringIndex >= firstStringIndex,
+  );
   const barre = isTrebleRun ? mergeIntoBarre(notes, frets) : null;
-  return barre && [...placements.slice(0, -MIN_UPPER_BARRE_STRING_COUNT), barre];
+  return barre && [...placements.slice(0, -stringCount), barre];
 }
 
+/** A finger other than the index barres only when the notes outnumber the fingers. */
 function listGroupings(notes: Placement[], frets: number[]): Placement[][] {
-  const groupings = [notes, applyIndexBarre(notes, frets), applyUpperBarre(notes, frets)];
+  const groupings = [notes, applyIndexBarre(notes, frets)];
+  if (notes.length > FINGERS.length) {
+    groupings.push(
+      ...UPPER_BARRE_STRING_COUNTS.map((count) => applyUpperBarre(notes, frets, count)),
+    );
+  }
   return groupings.filter((grouping) => grouping !== null);
 }
 

@@ -1,4 +1,5 @@
-import { toPitchClass } from "@/lib/chords";
+import { parseChord, toPitchClass } from "@/lib/chords";
+import { hasNonChordBass } from "@/lib/voicings/tones";
 import type { Tuning } from "@/lib/voicings/tunings";
 import type { FrettedQuery } from "@/lib/voicings/types";
 
@@ -75,4 +76,17 @@ export function findFamiliarShape(frets: number[], query: FrettedQuery): Familia
   if (frets[bassIndex] !== OPEN) return undefined;
   const upperFrets = frets.map((fret, index) => (index === bassIndex ? MUTED : fret));
   return findFamiliarShape(upperFrets, query);
+}
+
+/**
+ * False for a valid shape that is taught for a chord with more or fewer tones, as Am7/G is for
+ * Am/G. On ukulele a slash note is one more tone, so there Am7 is the shape of Am/G.
+ */
+export function isTaughtForChord(
+  shape: FamiliarShape,
+  { chord, instrument, tuning }: FrettedQuery,
+): boolean {
+  const slashToneCount = instrument === "ukulele" && hasNonChordBass(chord) ? 1 : 0;
+  const toneCount = Math.min(chord.tones.length + slashToneCount, tuning.length);
+  return parseChord(shape.symbol)?.tones.length === toneCount;
 }

@@ -18,6 +18,10 @@ export function getHighestFret(frets: number[]): number {
   return Math.max(OPEN, ...frets);
 }
 
+export function getFretSpan(frets: number[]): number {
+  return getHighestFret(frets) - getLowestFret(frets);
+}
+
 export function isOpenPosition(frets: number[]): boolean {
   return frets.includes(OPEN) && getHighestFret(frets) <= LAST_OPEN_POSITION_FRET;
 }

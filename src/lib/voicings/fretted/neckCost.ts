@@ -1,6 +1,6 @@
 import type { FrettedInstrument } from "@/lib/voicings/types";
 
-import { getHighestFret, getLowestFret, LAST_OPEN_POSITION_FRET, MUTED, OPEN } from "./frets";
+import { getFretSpan, getHighestFret, LAST_OPEN_POSITION_FRET, MUTED, OPEN } from "./frets";
 
 const POSITION_COSTS_PER_FRET: Record<FrettedInstrument, number> = { guitar: 0.45, ukulele: 0.9 };
 /** Each fret above it costs double. */
@@ -16,7 +16,7 @@ const TREBLE_MUTE_COST = 0.7;
 /** The finger on the bass note damps the next string with no extra effort. */
 const MUTE_AFTER_BASS_COST = 0.8;
 const INNER_MUTE_COST = 3;
-const HIGH_POSITION_OPEN_BASS_COST = 0.7;
+const HIGH_POSITION_OPEN_BASS_COST = 1.2;
 const HIGH_POSITION_OPEN_STRING_COST = 2.5;
 const OPEN_STRING_COST_PER_FRET = 0.4;
 
@@ -39,8 +39,8 @@ function getMuteCost(frets: number[], instrument: FrettedInstrument): number {
 }
 
 /** Above open position, an open bass string is idiomatic, while other open strings are not. */
-function getOpenStringCost(frets: number[], highestFret: number): number {
-  const excessFretCount = highestFret - LAST_OPEN_POSITION_FRET;
+function getOpenStringCost(frets: number[]): number {
+  const excessFretCount = getHighestFret(frets) - LAST_OPEN_POSITION_FRET;
   if (excessFretCount <= 0 || !frets.includes(OPEN)) return 0;
   const firstPressedIndex = frets.findIndex((fret) => fret > OPEN);
   if (!frets.includes(OPEN, firstPressedIndex)) return HIGH_POSITION_OPEN_BASS_COST;
@@ -56,7 +56,6 @@ export function getPositionCost(frets: number[], instrument: FrettedInstrument):
 
 /** The cost of the span, muted strings and open strings, whichever fingers hold `frets`. */
 export function getLayoutCost(frets: number[], instrument: FrettedInstrument): number {
-  const highestFret = getHighestFret(frets);
-  const spanCost = SPAN_COSTS[instrument][highestFret - getLowestFret(frets)] ?? Infinity;
-  return spanCost + getMuteCost(frets, instrument) + getOpenStringCost(frets, highestFret);
+  const spanCost = SPAN_COSTS[instrument][getFretSpan(frets)] ?? Infinity;
+  return spanCost + getMuteCost(frets, instrument) + getOpenStringCost(frets);
 }

@@ -1,9 +1,8 @@
-import { parseChord } from "@/lib/chords";
 import type { Fingering, FrettedQuery } from "@/lib/voicings/types";
 
 import { assignFingers } from "./assignFingers";
-import { type FamiliarShape, findFamiliarShape } from "./familiarShapes";
-import { isOpenPosition } from "./frets";
+import { type FamiliarShape, findFamiliarShape, isTaughtForChord } from "./familiarShapes";
+import { getFretSpan, isOpenPosition } from "./frets";
 import { getHandCost } from "./handCost";
 import { getLayoutCost, getPositionCost } from "./neckCost";
 import { listPlacements } from "./placements";
@@ -19,36 +18,25 @@ export interface Candidate extends Fingering {
 
 /** Slash chords mostly connect open chords, so open position competes with the movable forms. */
 const OPEN_SLASH_CHORD_BONUS = 3;
-const SUBSTITUTE_SHAPE_BONUS = 2;
+const MAX_OPEN_SLASH_CHORD_SPAN = 2;
+/** A ukulele's short frets and soft strings halve the effort of stretches and barres. */
+const HAND_COST_WEIGHTS = { guitar: 1, ukulele: 0.5 };
 
 function getOpenPositionBonus(frets: number[], { chord, instrument }: FrettedQuery): number {
-  return chord.bass && instrument === "guitar" && isOpenPosition(frets)
-    ? OPEN_SLASH_CHORD_BONUS
-    : 0;
-}
-
-/** A table entry with more or fewer tones than the chord, such as Am7/G for Am/G, is a substitute. */
-function getFamiliarBonus(
-  shape: FamiliarShape | undefined,
-  { chord, tuning }: FrettedQuery,
-): number {
-  const shapeChord = shape && parseChord(shape.symbol);
-  if (!shapeChord) return 0;
-  const toneCount = Math.min(chord.tones.length, tuning.length);
-  return shapeChord.tones.length === toneCount ? shape.bonus : SUBSTITUTE_SHAPE_BONUS;
+  if (!chord.bass || instrument !== "guitar" || !isOpenPosition(frets)) return 0;
+  return getFretSpan(frets) <= MAX_OPEN_SLASH_CHORD_SPAN ? OPEN_SLASH_CHORD_BONUS : 0;
 }
 
 function createCandidate(frets: number[], query: FrettedQuery): Candidate | null {
-  const familiarShape = findFamiliarShape(frets, query);
-  const fingers = familiarShape?.fingers ?? assignFingers(frets);
+  const { instrument } = query;
+  const tableShape = findFamiliarShape(frets, query);
+  const fingers = tableShape?.fingers ?? assignFingers(frets);
   if (!fingers) return null;
-  const handCost = getHandCost(listPlacements({ frets, fingers }));
-  const bonus = Math.max(
-    getFamiliarBonus(familiarShape, query),
-    getOpenPositionBonus(frets, query),
-  );
-  const shapeCost = handCost + getLayoutCost(frets, query.instrument) + getSoundCost(frets, query);
-  const cost = shapeCost + getPositionCost(frets, query.instrument) - bonus;
+  const familiarShape = tableShape && isTaughtForChord(tableShape, query) ? tableShape : undefined;
+  const bonus = familiarShape?.bonus ?? getOpenPositionBonus(frets, query);
+  const handCost = getHandCost(listPlacements({ frets, fingers })) * HAND_COST_WEIGHTS[instrument];
+  const shapeCost = handCost + getLayoutCost(frets, instrument) + getSoundCost(frets, query);
+  const cost = shapeCost + getPositionCost(frets, instrument) - bonus;
   return { frets, fingers, shapeCost, cost, familiarShape };
 }
 

@@ -2,7 +2,7 @@ import { type SpelledNote, toPitchClass } from "@/lib/chords";
 import type { FrettedQuery } from "@/lib/voicings/types";
 
 import { MUTED, OPEN } from "./frets";
-import { MAX_FRET, type SearchRules } from "./searchRules";
+import type { SearchRules } from "./searchRules";
 
 const MAX_FRET_SPAN = 3;
 
@@ -31,9 +31,9 @@ function toMask(notes: readonly SpelledNote[]): number {
   return notes.reduce((mask, note) => mask | (1 << note.pitchClass), 0);
 }
 
-function listAllowedNotes(openPitch: number, allowedMask: number): StringNote[] {
+function listAllowedNotes(openPitch: number, allowedMask: number, maxFret: number): StringNote[] {
   const notes: StringNote[] = [];
-  for (let fret = OPEN; fret <= MAX_FRET; fret++) {
+  for (let fret = OPEN; fret <= maxFret; fret++) {
     const pitch = openPitch + fret;
     const pitchClassBit = 1 << toPitchClass(pitch);
     if (pitchClassBit & allowedMask)
@@ -76,7 +76,9 @@ export function searchFrets(query: FrettedQuery, rules: SearchRules): number[][]
   const isGuitar = query.instrument === "guitar";
   const bassMask = toMask([chord.bass ?? chord.root]);
   const allowedMask = toMask(chord.tones) | bassMask;
-  const notesByString = tuning.map((openPitch) => listAllowedNotes(openPitch, allowedMask));
+  const notesByString = tuning.map((openPitch) =>
+    listAllowedNotes(openPitch, allowedMask, rules.maxFret),
+  );
   const frets = tuning.map(() => MUTED);
   const results: number[][] = [];
 
@@ -106,7 +108,7 @@ export function searchFrets(query: FrettedQuery, rules: SearchRules): number[][]
     missingCount: new Set(rules.requiredNotes.map((note) => note.pitchClass)).size,
     soundingCount: 0,
     highestFret: 0,
-    maxFret: MAX_FRET,
+    maxFret: rules.maxFret,
     minPitch: 0,
     canMuteInnerString: isGuitar,
   };

@@ -3,36 +3,43 @@ import type { FrettedQuery } from "@/lib/voicings/types";
 
 import { listRequiredNoteSets } from "./requiredNotes";
 
-export const MAX_FRET = 15;
-
 export interface SearchRules {
   requiredNotes: SpelledNote[];
   minStringCount: number;
+  maxFret: number;
   /** The highest fret of a voicing with an open string on the treble side of a pressed one. */
   maxFretWithOpenTreble: number;
   /** If false, the only inner string that may be muted is the one after a pressed bass. */
   canMuteAnyInnerString: boolean;
 }
 
+type SearchLimits = Omit<SearchRules, "requiredNotes">;
+
 const POWER_CHORD_TONE_COUNT = 2;
-const IDIOMATIC_LIMITS = {
-  minStringCount: 4,
-  maxFretWithOpenTreble: 5,
-  canMuteAnyInnerString: false,
-};
-const POWER_CHORD_LIMITS = { ...IDIOMATIC_LIMITS, minStringCount: 3 };
-const RELAXED_LIMITS = {
+/** Where the neck of a typical acoustic instrument meets its body. */
+const NECK_JOINT_FRETS = { guitar: 14, ukulele: 12 };
+
+const RELAXED_LIMITS: SearchLimits = {
   minStringCount: 3,
-  maxFretWithOpenTreble: MAX_FRET,
+  maxFret: 15,
+  maxFretWithOpenTreble: 15,
   canMuteAnyInnerString: true,
 };
 
+function getIdiomaticLimits({ chord, instrument }: FrettedQuery): SearchLimits {
+  return {
+    minStringCount: chord.tones.length === POWER_CHORD_TONE_COUNT ? 3 : 4,
+    maxFret: NECK_JOINT_FRETS[instrument],
+    maxFretWithOpenTreble: 5,
+    canMuteAnyInnerString: false,
+  };
+}
+
 /** Successively weaker rules. Most chords have enough variations after the first. */
 export function listSearchRules(query: FrettedQuery): SearchRules[] {
-  const isPowerChord = query.chord.tones.length === POWER_CHORD_TONE_COUNT;
-  const strictLimits = isPowerChord ? POWER_CHORD_LIMITS : IDIOMATIC_LIMITS;
+  const idiomaticLimits = getIdiomaticLimits(query);
   return listRequiredNoteSets(query).flatMap((requiredNotes) => [
-    { requiredNotes, ...strictLimits },
+    { requiredNotes, ...idiomaticLimits },
     { requiredNotes, ...RELAXED_LIMITS },
   ]);
 }

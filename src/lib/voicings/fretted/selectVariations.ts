@@ -4,7 +4,7 @@ import { getHighestFret, MUTED } from "./frets";
 import type { Candidate } from "./rankCandidates";
 
 /** A generated voicing above this shape cost is offered only to reach MIN_VARIATION_COUNT. */
-const MAX_COMFORTABLE_COST = 4.6;
+const MAX_COMFORTABLE_COST = 4.3;
 const MAX_VOICINGS_PER_POSITION = 2;
 const POSITION_RADIUS_FRETS = 1;
 const MIN_DIFFERENT_STRING_COUNT = 2;

@@ -1,5 +1,5 @@
 import { type Chord, type ChordTone, toPitchClass } from "@/lib/chords";
-import { isAvoidedTone } from "@/lib/voicings/tones";
+import { hasNonChordBass, isAvoidedTone } from "@/lib/voicings/tones";
 import type { FrettedQuery } from "@/lib/voicings/types";
 
 import { listPitches } from "./frets";
@@ -11,8 +11,8 @@ const DOUBLED_NON_CHORD_BASS_COST = 0.7;
 const UNISON_COST = 0.8;
 const DESCENDING_INTERVAL_COST = 2;
 const SEMITONE_COST = 1;
-const LOW_SECOND_COST = 1.5;
-const WIDE_INTERVAL_COST = 1;
+const LOW_SECOND_COST = 2;
+const WIDE_INTERVAL_COST = 1.5;
 /** C3. A second that starts below it sounds indistinct. */
 const LOW_INTERVAL_LIMIT_PITCH = 48;
 const MAJOR_TENTH_SEMITONES = 16;
@@ -24,11 +24,10 @@ function getToneCost(tone: ChordTone, chord: Chord, isSounding: boolean): number
 }
 
 /** A slash note outside the chord changes the harmony if an upper string repeats it. */
-function getBassDoublingCost({ bass, tones }: Chord, pitchClasses: number[]): number {
-  if (!bass || !pitchClasses.includes(bass.pitchClass, 1)) return 0;
-  return tones.some((tone) => tone.pitchClass === bass.pitchClass)
-    ? 0
-    : DOUBLED_NON_CHORD_BASS_COST;
+function getBassDoublingCost(chord: Chord, [bass, ...upperPitchClasses]: number[]): number {
+  const isDoubled =
+    hasNonChordBass(chord) && upperPitchClasses.some((pitchClass) => pitchClass === bass);
+  return isDoubled ? DOUBLED_NON_CHORD_BASS_COST : 0;
 }
 
 function getIntervalCost(pitch: number, nextPitch: number): number {

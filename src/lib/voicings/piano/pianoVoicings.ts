@@ -1,4 +1,10 @@
-import { type Chord, type ChordTone, SEMITONES_PER_OCTAVE, toPitchClass } from "@/lib/chords";
+import {
+  type Chord,
+  type ChordTone,
+  SEMITONES_PER_OCTAVE,
+  type SpelledNote,
+  toPitchClass,
+} from "@/lib/chords";
 import { isAvoidedTone, isExtendedChord, listOmittedTones } from "@/lib/voicings/tones";
 import { MAX_VARIATION_COUNT, MIN_VARIATION_COUNT, type PianoVoicing } from "@/lib/voicings/types";
 
@@ -41,17 +47,24 @@ function combineHands(chord: Chord, leftKeys: number[], rightKeys: number[]): Pi
 }
 
 function listOneHandVoicings(chord: Chord, tones: ChordTone[]): PianoVoicing[] {
-  return listInversions(tones)
-    .filter((keys) => !chord.bass || toPitchClass(Math.min(...keys)) === chord.bass.pitchClass)
-    .map((keys) => createPianoVoicing(chord, [], keys));
+  const { bass } = chord;
+  const voicings = listInversions(tones).map((keys) => createPianoVoicing(chord, [], keys));
+  if (!bass) return voicings.filter(({ kind }) => kind !== "otherInversion");
+  return voicings.filter(({ keys }) => toPitchClass(Math.min(...keys)) === bass.pitchClass);
+}
+
+/** In an extended chord the right hand omits the bass, and the fifth if five tones remain. */
+function listUpperTones(chord: Chord, tones: ChordTone[], bass: SpelledNote): ChordTone[] {
+  if (!isExtendedChord(chord)) return tones;
+  const upperTones = tones.filter((tone) => tone.pitchClass !== bass.pitchClass);
+  if (upperTones.length < MAX_KEYS_PER_HAND) return upperTones;
+  return upperTones.filter((tone) => tone.degree !== "fifth");
 }
 
 /** The bass under each right-hand inversion. A power chord also gets the bass in octaves. */
 function listTwoHandVoicings(chord: Chord, tones: ChordTone[]): PianoVoicing[] {
   const bass = chord.bass ?? chord.root;
-  const upperTones = isExtendedChord(chord)
-    ? tones.filter((tone) => tone.pitchClass !== bass.pitchClass)
-    : tones;
+  const upperTones = listUpperTones(chord, tones, bass);
   const requiredTones = upperTones.filter((tone) => !tone.isOptional);
   const overflowTones = requiredTones.slice(0, -MAX_KEYS_PER_HAND);
   const leftKeys = stackNotes(

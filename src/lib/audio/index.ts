@@ -1,0 +1,2 @@
+export { encodeWav } from "./encodeWav";
+export { synthesizeChord } from "./synthesizeChord";
