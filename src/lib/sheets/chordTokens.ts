@@ -1,0 +1,56 @@
+import { parseChord } from "@/lib/chords";
+
+import type { SheetChord } from "./types";
+
+const MAX_CHORD_LENGTH = 32;
+const ROOT_PATTERN = /^\(?[A-Ha-h]/;
+const LOWERCASE_NOTE_PATTERN = /^[a-h]|\/[a-h](?=[#b♯♭]?$)/g;
+/** Footnote marks, a list comma, or a neck position such as `(III)`. */
+const MARKS = "(?:\\([IVX]+\\))?[*~'†!?,]*";
+const BALANCED_TEXT = "(?:[^()]|\\([^()]*\\))+?";
+const DECORATED_PATTERN = new RegExp(`^(\\(?)(${BALANCED_TEXT})(${MARKS}(?:\\)${MARKS})?)$`);
+const BAR_PATTERN = /^:?\|+[:.\]]?$/;
+const NO_CHORD_PATTERN = /^\(?n\.?c\.?\)?$/i;
+const REPEAT_COUNT_PATTERN = /^[([]?(?:[x×] ?\d{1,2}|\d{1,2} ?[x×])[)\]]?$/i;
+const PUNCTUATION_PATTERN = /^[-–—|:/\\.,%*~=_^<>()…→]+$/;
+
+export interface DecoratedChord {
+  prefix: string;
+  core: string;
+  suffix: string;
+}
+
+/** Separates parentheses and marks from a chord: the core of `(Em)*` and of `(Em` is `Em`. */
+export function splitDecorations(text: string): DecoratedChord {
+  const match = DECORATED_PATTERN.exec(text);
+  return { prefix: match?.[1] ?? "", core: match?.[2] ?? text, suffix: match?.[3] ?? "" };
+}
+
+/** Reads a token as a chord, with its root and bass in either case. Returns null for other text. */
+export function readChordToken(text: string): SheetChord | null {
+  if (text.length > MAX_CHORD_LENGTH || !ROOT_PATTERN.test(text)) return null;
+  const { core } = splitDecorations(text);
+  const symbol = core.replace(LOWERCASE_NOTE_PATTERN, (note) => note.toUpperCase());
+  return parseChord(symbol) ? { text, symbol } : null;
+}
+
+export function hasLowercaseRoot(text: string): boolean {
+  return /^\(?[a-h]/.test(text);
+}
+
+export function isBar(token: SheetChord): boolean {
+  return token.symbol === null && BAR_PATTERN.test(token.text);
+}
+
+export function isNoChord(text: string): boolean {
+  return NO_CHORD_PATTERN.test(text);
+}
+
+export function isRepeatCount(text: string): boolean {
+  return REPEAT_COUNT_PATTERN.test(text);
+}
+
+/** Whether a token belongs among chords without being one: `N.C.`, `x2`, a bar, a beat slash. */
+export function isMarker(text: string): boolean {
+  return PUNCTUATION_PATTERN.test(text) || isRepeatCount(text) || isNoChord(text);
+}

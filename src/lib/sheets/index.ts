@@ -1,0 +1,12 @@
+export { type Arrangement, type ArrangementOptions, arrangeSheet } from "./arrangeSheet";
+export { formatChordLine, measureText } from "./columns";
+export { formatChordPro } from "./formatChordPro";
+export { formatShareText, formatSheetText } from "./formatText";
+export { parseKey } from "./keys";
+export { CHORUS_INSET_COLUMNS, layoutSheet } from "./layout/layoutSheet";
+export type { PairRow, SheetRow, TabRow } from "./layout/types";
+export { parseSheet } from "./parser/parseSheet";
+export { listChordSymbols } from "./sheetChords";
+export { removeFields, splitSongs } from "./sourceText";
+export { transposeSheet } from "./transposeSheet";
+export type { ChordDefinition, PositionedChord, Segment, Sheet, SheetChord } from "./types";

@@ -1,0 +1,41 @@
+export const DIRECTIVE_ALIASES = new Map([
+  ["t", "title"],
+  ["st", "subtitle"],
+  ["su", "subtitle"],
+  ["a", "artist"],
+  ["k", "key"],
+  ["c", "comment"],
+  ["ci", "comment"],
+  ["cb", "comment"],
+  ["gc", "comment"],
+  ["comment_italic", "comment"],
+  ["comment_box", "comment"],
+  ["comment_bold", "comment"],
+  ["guitar_comment", "comment"],
+  ["chord", "define"],
+  ["ns", "new_song"],
+  ["soc", "start_of_chorus"],
+  ["eoc", "end_of_chorus"],
+  ["sov", "start_of_verse"],
+  ["eov", "end_of_verse"],
+  ["sob", "start_of_bridge"],
+  ["eob", "end_of_bridge"],
+  ["sop", "start_of_part"],
+  ["eop", "end_of_part"],
+  ["sot", "start_of_tab"],
+  ["eot", "end_of_tab"],
+  ["sog", "start_of_grid"],
+  ["eog", "end_of_grid"],
+]);
+
+const KNOWN_NAMES = new Set([
+  ...DIRECTIVE_ALIASES.values(),
+  ..."capo chorus repeat highlight meta transpose soh eoh".split(" "),
+  ..."album arranger composer copyright duration lyricist sorttitle tempo time year".split(" "),
+  ..."col columns diagrams grid image pagetype titles".split(" "),
+]);
+const KNOWN_FAMILY_PATTERN = /^(?:start_of_|end_of_|x_)|(?:font|size|colou?r)$/;
+
+export function isKnownDirective(name: string): boolean {
+  return KNOWN_NAMES.has(name) || KNOWN_FAMILY_PATTERN.test(name);
+}

@@ -1,0 +1,85 @@
+import { isMarker } from "@/lib/sheets/chordTokens";
+import { measureText, positionWords } from "@/lib/sheets/columns";
+import type { LineContent, PositionedChord, Segment, SheetChord } from "@/lib/sheets/types";
+
+import type { ChordTable } from "./ChordTable";
+import { readJoinedChords } from "./readChordLine";
+
+const OPTIONAL_CHORDS_PATTERN = /\(\[([A-H][^[\]]{0,12}(?:\] {0,3}\[[A-H][^[\]]{0,12}){0,8})\]\)/g;
+const LYRIC_LETTER_PATTERN = /[abd-mo-wyz]/i;
+
+/** Splits a line at its bracketed chords. Brackets that hold anything else stay in the text. */
+export function splitAtBrackets(writtenLine: string, table: ChordTable): Segment[] {
+  const line = writtenLine.includes("([") ? encloseParentheses(writtenLine, table) : writtenLine;
+  const segments: Segment[] = [];
+  let chord: SheetChord | null = null;
+  let textStart = 0;
+  let openIndex = line.indexOf("[");
+
+  while (openIndex >= 0) {
+    const closeIndex = line.indexOf("]", openIndex);
+    if (closeIndex < 0) break;
+    const innermostOpenIndex = line.lastIndexOf("[", closeIndex);
+    for (const next of readBracket(line.slice(innermostOpenIndex + 1, closeIndex), table)) {
+      const text = line.slice(textStart, innermostOpenIndex);
+      if (chord || text !== "") segments.push({ chord, text });
+      chord = next;
+      textStart = closeIndex + 1;
+    }
+    openIndex = line.indexOf("[", closeIndex);
+  }
+
+  segments.push({ chord, text: line.slice(textStart) });
+  return segments;
+}
+
+/** Rewrites `([A] [Dm])` as `[(A] [Dm)]`, so that the parentheses show with the chords. */
+function encloseParentheses(line: string, table: ChordTable): string {
+  return line.replace(OPTIONAL_CHORDS_PATTERN, (text, content: string) => {
+    const hasOnlyChords = content.split(/\] *\[/).every((token) => table.readChord(token));
+    return hasOnlyChords ? `[(${content})]` : text;
+  });
+}
+
+function readBracket(content: string, table: ChordTable): SheetChord[] {
+  const chord = table.readChord(content);
+  if (chord) return [chord];
+
+  const text = content.trim();
+  const isAnnotation = text.startsWith("*") && text.length > 1;
+  if (isAnnotation) return [{ text: text.slice(1).trim(), symbol: null }];
+
+  const groups = text.split(/ +/).map((word) => readJoinedChords(word, table));
+  return groups.every((group) => group !== null) ? groups.flat() : [];
+}
+
+export function hasChords(segments: Segment[]): boolean {
+  return segments.some((segment) => segment.chord !== null);
+}
+
+/** Makes a lyric line, or a chord line if only markers stand between the chords: `| [G] . | x2`. */
+export function createBracketedLine(segments: Segment[]): LineContent {
+  if (segments.some(hasLyrics)) return { kind: "lyrics", segments };
+  return { kind: "chords", chords: flattenSegments(segments) };
+}
+
+function hasLyrics({ text }: Segment): boolean {
+  // The only letters in markers are those of `N.C.` and `x2`.
+  if (LYRIC_LETTER_PATTERN.test(text)) return true;
+  return text.split(" ").some((word) => word !== "" && !isMarker(word));
+}
+
+/** Puts chords and their text on one line. A chord's closing bracket becomes a space. */
+export function flattenSegments(segments: Segment[]): PositionedChord[] {
+  const tokens: PositionedChord[] = [];
+  let column = 0;
+  for (const { chord, text } of segments) {
+    if (chord) {
+      tokens.push({ text: chord.text, symbol: chord.symbol, column });
+      column += measureText(chord.text) + (/^[),]/.test(text) ? 0 : 1);
+    }
+    for (const word of positionWords(text, column)) tokens.push(word);
+    column += measureText(text);
+  }
+  return tokens;
+}

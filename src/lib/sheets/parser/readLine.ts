@@ -1,0 +1,120 @@
+import type { PositionedChord } from "@/lib/sheets/types";
+
+import type { ChordTable } from "./ChordTable";
+import { stripChordMarkup } from "./normalizeLines";
+import { createBracketedLine, flattenSegments, hasChords, splitAtBrackets } from "./readBrackets";
+import { isChordLegend, readChordLine } from "./readChordLine";
+import { readDirective, unwrapBraces } from "./readDirective";
+import { readHeading } from "./readHeading";
+import { readPlainMetadata } from "./readPlainMetadata";
+import { isDivider, isStaffLine } from "./readStaves";
+import type { Directive, Statement } from "./types";
+
+/** A line whose meaning depends on the lines above and below it. */
+type PlainLine =
+  | { kind: "plainChords"; chords: PositionedChord[] }
+  | { kind: "plainText"; text: string }
+  | { kind: "staffLine"; text: string };
+
+export type ClassifiedLine = Statement | PlainLine;
+
+export interface LineContext {
+  table: ChordTable;
+  hasDirectives: boolean;
+  isInTabBlock: boolean;
+  /** The names of the directives read so far. */
+  directiveNames: Set<string>;
+}
+
+const DASH_JOINED_CHORDS_PATTERN = /^[^|]*-[A-G]/;
+
+/** Classifies one normalized line. A line such as `Intro: G D` gives more than one result. */
+export function readLine(line: string, context: LineContext): ClassifiedLine[] {
+  if (line === "") return [{ kind: "blank" }];
+  if (isSourceComment(line, context)) return [{ kind: "sourceComment", source: line }];
+
+  const directive = readDirective(line);
+  if (directive) return expandDirective(directive, context);
+  if (isTabLine(line, context)) return [{ kind: "staffLine", text: line }];
+
+  const text = unwrapBraces(line) ?? line;
+  if (text === "" || isDivider(text)) return [{ kind: "blank" }];
+  return (
+    readNewMetadata(text, context) ??
+    readHeadingLine(text, context.table) ?? [readMusicLine(text, context.table)]
+  );
+}
+
+/** `#1 on the list` is a lyric, and so is `#word` outside ChordPro files. */
+function isSourceComment(line: string, { hasDirectives }: LineContext): boolean {
+  if (!line.startsWith("#") || /^#\d/.test(line)) return false;
+  return hasDirectives || !/^#\p{L}/u.test(line);
+}
+
+function isTabLine(line: string, { table, isInTabBlock }: LineContext): boolean {
+  if (!isStaffLine(line, isInTabBlock)) return false;
+  return !DASH_JOINED_CHORDS_PATTERN.test(line) || readChordLine(line, table) === null;
+}
+
+function expandDirective(directive: Directive, context: LineContext): ClassifiedLine[] {
+  const { table } = context;
+  const { name, value } = directive;
+  if (name !== "comment" && name !== "highlight") return [directive];
+  if (value === "") return [];
+
+  const statements = readNewMetadata(value, context) ?? readHeadingLine(value, table);
+  if (statements) return statements;
+  const segments = splitAtBrackets(value, table);
+  if (hasChords(segments)) return [{ kind: "chords", chords: flattenSegments(segments) }];
+  return [{ kind: name === "highlight" ? "heading" : "comment", text: value }];
+}
+
+/** Only the first value of a field is metadata. A later `Capo 4` is an instruction to display. */
+function readNewMetadata(line: string, { directiveNames }: LineContext): Statement[] | null {
+  const statements = readPlainMetadata(line);
+  const isRepeated = statements?.some(
+    (statement) => statement.kind === "directive" && directiveNames.has(statement.name),
+  );
+  return isRepeated ? null : statements;
+}
+
+function readHeadingLine(line: string, table: ChordTable): ClassifiedLine[] | null {
+  const heading = readHeading(line);
+  if (!heading) return null;
+  const statement: Statement = { kind: "heading", text: heading.text };
+  if (heading.remainder === "") return [statement];
+
+  // Chords after a heading are a passage of their own, not the chords of the next line.
+  const music = readMusicLine(heading.remainder, table);
+  return [
+    statement,
+    music.kind === "plainChords" ? { kind: "chords", chords: music.chords } : music,
+  ];
+}
+
+function readMusicLine(line: string, table: ChordTable): ClassifiedLine {
+  if (line.includes("[ch]")) return readMarkupLine(line, table);
+  return readBracketedLine(line, table) ?? readUnmarkedLine(line, table);
+}
+
+function readMarkupLine(line: string, table: ChordTable): ClassifiedLine {
+  const text = stripChordMarkup(line);
+  const unmarked = readUnmarkedLine(text, table);
+  if (unmarked.kind === "plainChords" || isChordLegend(text)) return unmarked;
+  const bracketedText = line.replaceAll("[ch]", "[").replaceAll("[/ch]", "]");
+  return readBracketedLine(bracketedText, table) ?? unmarked;
+}
+
+function readBracketedLine(line: string, table: ChordTable): Statement | null {
+  if (!line.includes("[")) return null;
+  const segments = splitAtBrackets(line.trimStart(), table);
+  if (!hasChords(segments)) return null;
+  // In `G  D  [x2]` only the marker is bracketed.
+  const hasOnlyMarkers = segments.every((segment) => !segment.chord?.symbol);
+  return hasOnlyMarkers && readChordLine(line, table) ? null : createBracketedLine(segments);
+}
+
+function readUnmarkedLine(line: string, table: ChordTable): PlainLine {
+  const chords = readChordLine(line, table);
+  return chords ? { kind: "plainChords", chords } : { kind: "plainText", text: line };
+}
