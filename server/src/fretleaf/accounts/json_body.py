@@ -1,0 +1,27 @@
+"""A blueprint whose routes take a JSON body of limited size."""
+
+from flask import Request, request
+from flask_smorest import Blueprint
+from marshmallow import Schema
+from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import BadRequest
+
+
+class JsonBodyParser(FlaskParser):
+    """Refuses a body that is not JSON. The default parser reads such a body as an empty object."""
+
+    def load_json(self, req: Request, schema: Schema) -> object:
+        try:
+            return req.get_json()
+        except RecursionError:
+            raise BadRequest("The JSON body is nested too deeply.") from None
+
+
+def create_json_blueprint(name: str, description: str, max_body_bytes: int) -> Blueprint:
+    def limit_body_size() -> None:
+        request.max_content_length = max_body_bytes
+
+    blueprint = Blueprint(name, __name__, description=description)
+    blueprint.ARGUMENTS_PARSER = JsonBodyParser()
+    blueprint.before_request(limit_body_size)
+    return blueprint
