@@ -151,9 +151,13 @@ export const songDrafts = sqliteTable("song_drafts", {
   body: text().notNull(),
 });
 
-/** At most one row, absent until the first sync. */
+/** At most one row, absent until the first sign-in. */
 export const syncState = sqliteTable("sync_state", {
   id: integer().primaryKey(),
+  /** The account that the cursor and the pending flags refer to. */
+  userId: text().notNull().default(""),
+  /** Lets the server tell this device's unacknowledged edits from those of another device. */
+  deviceId: text(),
   cursor: text(),
   lastSyncedAt: integer(),
   /** The server's clock minus the device's. */
@@ -165,3 +169,17 @@ export const RECORD_TABLES = { favorites, categories, notes, songPrefs, history,
 export type RecordType = keyof typeof RECORD_TABLES;
 
 export type RecordTable = (typeof RECORD_TABLES)[RecordType];
+
+export type RecordRows = { [Type in RecordType]: (typeof RECORD_TABLES)[Type]["$inferSelect"] };
+
+export type NewRecordRows = { [Type in RecordType]: (typeof RECORD_TABLES)[Type]["$inferInsert"] };
+
+/** In upload order: typed text first, and each record before those that refer to it. */
+export const RECORD_TYPES: RecordType[] = [
+  "userSongs",
+  "notes",
+  "categories",
+  "favorites",
+  "songPrefs",
+  "history",
+];

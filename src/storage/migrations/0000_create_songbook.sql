@@ -90,6 +90,8 @@ CREATE TABLE `song_prefs` (
 CREATE INDEX `song_prefs_by_pending` ON `song_prefs` (`isPending`);--> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
+	`userId` text DEFAULT '' NOT NULL,
+	`deviceId` text,
 	`cursor` text,
 	`lastSyncedAt` integer,
 	`clockOffsetMs` integer DEFAULT 0 NOT NULL

@@ -1,0 +1,80 @@
+import { eq, sql, type SQL } from "drizzle-orm";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+
+import { USER_SONG_REF_PREFIX } from "@/lib/songs";
+import type { Database, Orm } from "@/storage/database";
+import {
+  categories,
+  favorites,
+  history,
+  notes,
+  RECORD_TABLES,
+  RECORD_TYPES,
+  songPrefs,
+  userSongs,
+  type RecordType,
+} from "@/storage/schema";
+
+import { matchRejectedRows } from "./pushedRows";
+
+const NOTE_EXCERPT_LENGTH = 40;
+
+export interface RejectedRecord {
+  recordType: RecordType;
+  id: string;
+  /** The song's title or the category's name, else the start of the note, else "". */
+  label: string;
+  /** The server's reason, in technical English. */
+  reason: string;
+}
+
+/** The title under which this device knows the song, or NULL. */
+function selectSongTitle(orm: Orm, songRef: SQLiteColumn): SQL {
+  const ownSongRef = sql`${USER_SONG_REF_PREFIX} || ${userSongs.id}`;
+  const ownTitle = orm
+    .select({ title: userSongs.title })
+    .from(userSongs)
+    .where(eq(ownSongRef, songRef));
+  const savedTitle = orm
+    .select({ title: favorites.cachedTitle })
+    .from(favorites)
+    .where(eq(favorites.songRef, songRef));
+  const viewedTitle = orm
+    .select({ title: history.title })
+    .from(history)
+    .where(eq(history.songRef, songRef));
+  return sql`coalesce(${ownTitle}, ${savedTitle}, ${viewedTitle})`;
+}
+
+function buildLabels(orm: Orm): Record<RecordType, SQL | SQLiteColumn> {
+  const noteExcerpt = sql`substr(${notes.text}, 1, ${NOTE_EXCERPT_LENGTH})`;
+  return {
+    favorites: favorites.cachedTitle,
+    categories: categories.name,
+    notes: sql`coalesce(${selectSongTitle(orm, notes.songRef)}, ${noteExcerpt})`,
+    songPrefs: sql`coalesce(${selectSongTitle(orm, songPrefs.songRef)}, '')`,
+    history: history.title,
+    userSongs: userSongs.title,
+  };
+}
+
+/** The records that the server refused. Each stays on the device, and is sent again once edited. */
+export function listRejectedRecords(database: Database): Promise<RejectedRecord[]> {
+  return database.read(async (orm) => {
+    const labels = buildLabels(orm);
+    const records: RejectedRecord[] = [];
+    for (const recordType of RECORD_TYPES) {
+      const table = RECORD_TABLES[recordType];
+      const rows = await orm
+        .select({
+          id: table.id,
+          label: sql<string>`${labels[recordType]}`,
+          reason: sql<string>`${table.rejectionReason}`,
+        })
+        .from(table)
+        .where(matchRejectedRows(table));
+      records.push(...rows.map((row) => ({ recordType, ...row })));
+    }
+    return records;
+  });
+}
