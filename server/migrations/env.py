@@ -3,9 +3,10 @@
 from alembic import context
 from flask import current_app
 
-from fretleaf.extensions import Model, db
+from fretleaf.database import get_maintenance_engine
+from fretleaf.extensions import Model
 
-with db.engine.connect() as connection:
+with get_maintenance_engine().connect() as connection:
     context.configure(
         connection=connection,
         target_metadata=Model.metadata,

@@ -9,6 +9,8 @@ from fretleaf.app import create_app
 from fretleaf.config import load_config
 from fretleaf.extensions import Model, db
 
+pytest_plugins = ["tests.accounts.fixtures", "tests.catalog.fixtures"]
+
 
 @pytest.fixture(scope="session")
 def database_url():

@@ -6,14 +6,15 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from fretleaf.accounts.registration import register_accounts
 from fretleaf.api import create_api
-from fretleaf.catalog.commands import catalog_commands
-from fretleaf.catalog.routes import blueprint as catalog_blueprint
+from fretleaf.catalog.registration import register_catalog
 from fretleaf.config import Config, load_config
 from fretleaf.database import register_database
 from fretleaf.errors import register_error_handlers
 from fretleaf.health.routes import blueprint as health_blueprint
 from fretleaf.sync.registration import register_sync
 from fretleaf.task_queue import register_task_queue
+from fretleaf.uploads.registration import register_uploads
+from fretleaf.video.routes import blueprint as video_blueprint
 
 
 def create_app(config: Config | None = None) -> Flask:
@@ -26,10 +27,11 @@ def create_app(config: Config | None = None) -> Flask:
 
     api = create_api(app)
     api.register_blueprint(health_blueprint)
-    api.register_blueprint(catalog_blueprint)
+    api.register_blueprint(video_blueprint)
+    register_catalog(app, api)
+    register_uploads(api)
     register_accounts(app, api)
     register_sync(app, api)
-    app.cli.add_command(catalog_commands)
 
     # After create_api, so that these replace flask-smorest's own handler.
     register_error_handlers(app)

@@ -3,11 +3,11 @@
 from http import HTTPStatus
 from typing import Any
 
-from flask import Flask, Response, current_app, jsonify
+from flask import Flask, Response, current_app, jsonify, request
 from marshmallow import Schema, fields
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 
 class ErrorSchema(Schema):
@@ -52,6 +52,11 @@ def handle_http_error(error: HTTPException) -> Response:
     return response
 
 
+def handle_oversized_body(error: RequestEntityTooLarge) -> Response:
+    error.description = f"The request body exceeds {request.max_content_length} bytes."
+    return handle_http_error(error)
+
+
 def handle_database_outage(error: Exception) -> Response:
     current_app.logger.error("PostgreSQL is unavailable: %s", type(error).__name__)
     return build_error_response(
@@ -62,5 +67,6 @@ def handle_database_outage(error: Exception) -> Response:
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(DomainError, handle_domain_error)
     app.register_error_handler(HTTPException, handle_http_error)
+    app.register_error_handler(RequestEntityTooLarge, handle_oversized_body)
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(PoolTimeoutError, handle_database_outage)

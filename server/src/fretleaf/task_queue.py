@@ -1,19 +1,31 @@
 """The Celery application. Each task runs inside a Flask application context."""
 
-from typing import Any
-
 from celery import Celery, Task
 from flask import Flask
 
+DEFAULT_QUEUE = "tasks"
+# Catalog jobs take minutes. On their own queue, they cannot delay a sign-in code.
+CATALOG_QUEUE = "catalog"
+CATALOG_TASK_PATTERNS = ("fretleaf.catalog.*", "fretleaf.uploads.*")
+CONNECT_TIMEOUT_SECONDS = 1
+
 
 def register_task_queue(app: Flask) -> None:
-    class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
-        def __call__(self, *args: object, **kwargs: object) -> Any:  # noqa: ANN401
+    class AppContextTask(Task):
+        def __call__(self, *args: object, **kwargs: object) -> object:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
     celery = Celery(app.name, task_cls=AppContextTask, broker=app.config["REDIS_URL"])
-    celery.conf.task_ignore_result = True
-    celery.conf.task_default_queue = f"{app.config['REDIS_KEY_PREFIX']}:tasks"
+    celery.conf.update(
+        broker_transport_options={
+            "global_keyprefix": f"{app.config['REDIS_KEY_PREFIX']}:",
+            "socket_connect_timeout": CONNECT_TIMEOUT_SECONDS,
+        },
+        task_default_queue=DEFAULT_QUEUE,
+        task_queues={name: {"routing_key": name} for name in (DEFAULT_QUEUE, CATALOG_QUEUE)},
+        task_routes={pattern: {"queue": CATALOG_QUEUE} for pattern in CATALOG_TASK_PATTERNS},
+        task_ignore_result=True,
+    )
     celery.set_default()
     app.extensions["celery"] = celery

@@ -6,7 +6,7 @@ from pathlib import Path
 import click
 from flask.cli import AppGroup
 
-from fretleaf.catalog.importing.records import InvalidSourceError
+from fretleaf.catalog.importing.records import InvalidSourceError, Source
 from fretleaf.catalog.importing.service import CatalogImport
 from fretleaf.catalog.service import SongNotFoundError, remove_songs
 
@@ -22,8 +22,7 @@ def run_import(path: Path) -> None:
     """
     print_to_stderr = partial(click.echo, err=True)
     catalog_import = CatalogImport(
-        source_path=path,
-        origin_prefix=click.format_filename(path.parent),
+        source=Source(path, click.format_filename(path.name), click.format_filename(path.parent)),
         report_rejection=print_to_stderr,
         report_progress=lambda counts: print_to_stderr(f"Importing: {counts}"),
     )

@@ -1,11 +1,14 @@
 """The values that the catalog accepts, shared by the API and the importer."""
 
-SONG_TYPES = ("chords", "tab")
+from typing import Literal, get_args
+
+SongType = Literal["chords", "tab"]
+SONG_TYPES = get_args(SongType)
 # URL-safe, and without the colon that marks the app's own songs ("user:<uuid>").
-SONG_ID_PATTERN = r"[A-Za-z0-9_-][A-Za-z0-9._-]{0,63}"
+SONG_ID_PATTERN = r"^[A-Za-z0-9_-][A-Za-z0-9._-]{0,63}$"
 
 MAX_NAME_LENGTH = 200
-MAX_KEY_LENGTH = 20
+MAX_KEY_LENGTH = 40
 MAX_BODY_LENGTH = 300_000
 MAX_RATING_COUNT = 2**31 - 1
 

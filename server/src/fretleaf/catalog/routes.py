@@ -1,7 +1,8 @@
 from http import HTTPStatus
 
-from flask_smorest import Blueprint
+from flask import Response, request
 
+from fretleaf.accounts.json_body import create_json_blueprint
 from fretleaf.catalog import service
 from fretleaf.catalog.models import Song
 from fretleaf.catalog.schemas import (
@@ -14,7 +15,9 @@ from fretleaf.catalog.schemas import (
 from fretleaf.catalog.search.service import SongPage, search_songs
 from fretleaf.errors import ErrorSchema
 
-blueprint = Blueprint("songs", __name__, description="The song catalog")
+MAX_BODY_BYTES = 16 * 1024
+
+blueprint = create_json_blueprint("songs", "The song catalog", MAX_BODY_BYTES)
 
 
 @blueprint.get("/songs")
@@ -26,12 +29,12 @@ def get_song_page(query: str, page: int, page_size: int) -> SongPage:
 
 
 @blueprint.get("/songs/<id>")
-@blueprint.etag
 @blueprint.response(HTTPStatus.OK, SongSchema)
+@blueprint.alt_response(HTTPStatus.NOT_MODIFIED, description="If-None-Match has the song's ETag.")
 @blueprint.alt_response(HTTPStatus.NOT_FOUND, schema=ErrorSchema, description="song_not_found")
-def get_song(**path_parameters: str) -> Song:
+def get_song(id: str) -> Song:
     """Return a song with its body."""
-    return service.get_song(path_parameters["id"])
+    return service.get_song(id)
 
 
 @blueprint.post("/songs/batch")
@@ -40,3 +43,13 @@ def get_song(**path_parameters: str) -> Song:
 def get_song_batch(ids: list[str]) -> dict[str, list[Song]]:
     """Return several songs in the order of `ids`, omitting unknown ids."""
     return {"items": service.list_songs(ids)}
+
+
+@blueprint.after_request
+def add_etag(response: Response) -> Response:
+    """Let a client revalidate its cached copy, and answer 304 while the copy is current."""
+    if request.method == "GET" and response.status_code == HTTPStatus.OK:
+        response.cache_control.no_cache = True
+        response.add_etag()
+        response.make_conditional(request)
+    return response

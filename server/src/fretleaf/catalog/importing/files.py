@@ -6,12 +6,15 @@ from collections.abc import Callable, Iterator
 from functools import partial
 from pathlib import Path, PurePosixPath
 from typing import IO, NamedTuple
-from zipfile import BadZipFile, ZipFile
+from zipfile import BadZipFile, ZipFile, ZipInfo
 
 import click
 
-from fretleaf.catalog.importing.records import InvalidSourceError
+from fretleaf.catalog.importing.records import InvalidSourceError, Source
+from fretleaf.catalog.importing.text import decode_text
 
+ARCHIVE_EXTENSION = ".zip"
+UTF8_NAME_FLAG = 0x800
 MAX_ARCHIVE_ENTRY_COUNT = 100_000
 MAX_ARCHIVE_INDEX_BYTES = 200 * MAX_ARCHIVE_ENTRY_COUNT
 MAX_UNPACKED_BYTES = 8 * 1024**3
@@ -32,37 +35,45 @@ class ArchiveStream(io.FileIO):
         return super().read(size)
 
 
-def list_source_files(path: Path) -> Iterator[SourceFile]:
-    if path.is_file() and path.suffix.lower() == ".zip":
-        return list_archive_files(path)
-    return list_disk_files(path, PurePosixPath())
+def list_source_files(source: Source) -> Iterator[SourceFile]:
+    root = PurePosixPath(source.name)
+    if source.path.is_file() and root.suffix.lower() == ARCHIVE_EXTENSION:
+        return list_archive_files(source.path, root)
+    return list_disk_files(source.path, root)
 
 
-def list_disk_files(path: Path, parent_path: PurePosixPath) -> Iterator[SourceFile]:
-    relative_path = parent_path / click.format_filename(path.name)
+def list_disk_files(path: Path, relative_path: PurePosixPath) -> Iterator[SourceFile]:
     if not path.is_dir():
         yield SourceFile(relative_path, lambda: path.open("rb"))
         return
     for name in sorted(entry.name for entry in os.scandir(path)):
         if not is_hidden(name):
-            yield from list_disk_files(path / name, relative_path)
+            yield from list_disk_files(path / name, relative_path / click.format_filename(name))
 
 
-def list_archive_files(path: Path) -> Iterator[SourceFile]:
+def list_archive_files(path: Path, root: PurePosixPath) -> Iterator[SourceFile]:
+    """Entries are read in place, so none of their names ever reaches the file system."""
     with ArchiveStream(path) as stream, open_archive(stream) as archive:
         check_archive_limits(archive)
         for entry in archive.infolist():
             # Windows PowerShell 5 separates an entry's directories with backslashes.
-            names = entry.filename.replace("\\", "/").split("/")
+            names = read_entry_name(entry).replace("\\", "/").split("/")
             is_directory = names[-1] == ""
             if not is_directory and not any(map(is_hidden, names)):
-                yield SourceFile(PurePosixPath(path.name, *names), partial(archive.open, entry))
+                yield SourceFile(root.joinpath(*names), partial(archive.open, entry))
+
+
+def read_entry_name(entry: ZipInfo) -> str:
+    """ZipFile reads a name without the UTF-8 flag as CP437, but macOS omits that flag."""
+    if entry.flag_bits & UTF8_NAME_FLAG or entry.filename.isascii():
+        return entry.filename
+    return decode_text(entry.filename.encode("cp437", "replace")) or entry.filename
 
 
 def open_archive(stream: ArchiveStream) -> ZipFile:
     try:
         return ZipFile(stream)
-    except BadZipFile as error:
+    except (BadZipFile, NotImplementedError, UnicodeDecodeError) as error:
         raise InvalidSourceError(f"The ZIP archive is unreadable: {error}.") from error
 
 

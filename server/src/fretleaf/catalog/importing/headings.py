@@ -7,10 +7,8 @@ from fretleaf.catalog.importing.notation import has_notation
 
 LABELLED_LINE = re.compile(r"(title|song|artist|band|by|key)\s*:(.+)", re.IGNORECASE)
 FIELDS_BY_LABEL = {"song": "title", "band": "artist", "by": "artist", "key": "original_key"}
-SECTION_OR_SETTING = re.compile(
-    r"[\[{#].*|.*:|(intro|verse|chorus|capo)[\s\d]*|(intro|capo|tuning|tempo|time)\s*:.*",
-    re.IGNORECASE,
-)
+SECTION_LINE = re.compile(r"[\[{#].*|.*:|(intro|verse|chorus)[\s\d]*(:.*)?", re.IGNORECASE)
+SETTING_LINE = re.compile(r"\b(capo|tuning)\b|^(tempo|time) ?:|^key of ", re.IGNORECASE)
 NAME_SEPARATOR = re.compile(r" [-\N{EN DASH}\N{EM DASH}] | (?:chords|tabs?) by ", re.IGNORECASE)
 BYLINE_PREFIX = re.compile(r"^by ", re.IGNORECASE)
 MAX_HEADING_LINE_COUNT = 2
@@ -56,6 +54,6 @@ def read_labelled_lines(preamble: list[str]) -> dict[str, str]:
 
 
 def is_name(line: str) -> bool:
-    if LABELLED_LINE.fullmatch(line) or SECTION_OR_SETTING.fullmatch(line):
+    if LABELLED_LINE.fullmatch(line) or SECTION_LINE.fullmatch(line) or SETTING_LINE.search(line):
         return False
     return any(character.isalnum() for character in line)

@@ -29,9 +29,9 @@ def has_notation(line: str) -> bool:
 
 
 def infer_song_type(body: str) -> str:
-    staff_line_count = len(STAFF_LINE.findall(body))
-    if staff_line_count == 0:
+    if "--" not in body:
         return "chords"
+    staff_line_count = len(STAFF_LINE.findall(body))
     chord_line_count = sum(map(has_chords, body.splitlines()))
     is_tab = staff_line_count > TAB_STAFF_LINES_PER_CHORD_LINE * chord_line_count
     return "tab" if is_tab else "chords"

@@ -1,17 +1,18 @@
 """Turns a source file into rows, by its extension."""
 
-import json
 import lzma
 import zlib
+from codecs import BOM_UTF8
 from collections.abc import Iterator
 from typing import IO
 from zipfile import BadZipFile
 
-import charset_normalizer
+import msgspec
 
 from fretleaf.catalog.importing.files import SourceFile
 from fretleaf.catalog.importing.records import Location, Rejection, SourceRow
 from fretleaf.catalog.importing.sheets import parse_sheets
+from fretleaf.catalog.importing.text import decode_text
 
 JSON_LINES_EXTENSIONS = (".jsonl", ".ndjson")
 SHEET_EXTENSIONS = (".cho", ".chopro", ".chord", ".chordpro", ".crd", ".pro", ".tab", ".txt")
@@ -41,8 +42,10 @@ def read_sheet_file(stream: IO[bytes], path: str) -> Iterator[SourceRow | Reject
     content = stream.read(MAX_RECORD_BYTES + 1)
     if len(content) > MAX_RECORD_BYTES:
         yield Rejection(Location(path), f"The file is over {MAX_RECORD_BYTES:,} bytes.")
+    elif (text := decode_text(content)) is None:
+        yield Rejection(Location(path), "The file is binary, not plain text.")
     else:
-        yield from parse_sheets(str(charset_normalizer.from_bytes(content).best() or ""), path)
+        yield from parse_sheets(text, path)
 
 
 def read_json_lines(stream: IO[bytes], path: str) -> Iterator[SourceRow | Rejection]:
@@ -64,11 +67,6 @@ def read_bounded_lines(stream: IO[bytes]) -> Iterator[bytes]:
 
 def parse_json_line(line: bytes, location: Location) -> SourceRow | Rejection:
     try:
-        fields = json.loads(line.decode("utf-8-sig"))
-    except UnicodeDecodeError:
-        return Rejection(location, "The line is not UTF-8, which JSON Lines requires.")
-    except (ValueError, RecursionError) as error:
-        return Rejection(location, f"The line is not valid JSON: {error}")
-    if not isinstance(fields, dict):
-        return Rejection(location, "The line is not a JSON object.")
-    return SourceRow(location, fields)
+        return SourceRow(location, msgspec.json.decode(line.removeprefix(BOM_UTF8), type=dict))
+    except (msgspec.DecodeError, UnicodeDecodeError, RecursionError) as error:
+        return Rejection(location, f"The line is not a JSON object in UTF-8: {error}")

@@ -1,11 +1,20 @@
 """The values that pass between the stages of an import."""
 
 from dataclasses import dataclass
+from pathlib import Path
 from typing import Any, Literal, NamedTuple
 
 
 class InvalidSourceError(Exception):
     """The whole source is unusable, as opposed to one of its rows."""
+
+
+class Source(NamedTuple):
+    path: Path
+    # The name that the operator knows, which for an upload is not that of `path`.
+    name: str
+    # Tells this source from others of the same name.
+    origin_prefix: str
 
 
 class Location(NamedTuple):

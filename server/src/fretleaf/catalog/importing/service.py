@@ -2,11 +2,11 @@
 
 from collections.abc import Callable, Iterable, Iterator
 from dataclasses import dataclass, field
-from pathlib import Path
 
 from sqlalchemy import Column, Connection, MetaData, Table, Text
 from sqlalchemy.dialects.postgresql import insert
 
+from fretleaf.catalog.importing.bulk_sql import select_values
 from fretleaf.catalog.importing.files import list_source_files
 from fretleaf.catalog.importing.identity import assign_ids
 from fretleaf.catalog.importing.readers import read_rows
@@ -15,12 +15,12 @@ from fretleaf.catalog.importing.records import (
     IncomingSong,
     InvalidSourceError,
     Rejection,
+    Source,
     SourceRow,
 )
 from fretleaf.catalog.importing.validation import validate_row
 from fretleaf.catalog.importing.writer import write_songs
 from fretleaf.catalog.ranking import lock_catalog, update_tiers
-from fretleaf.database import select_values
 
 BATCH_SONG_COUNT = 5_000
 BATCH_BODY_LENGTH = 8_000_000
@@ -36,10 +36,7 @@ imported_ids = Table(
 
 @dataclass
 class CatalogImport:
-    """One run over `source_path`. `origin_prefix` tells it from other sources of the same name."""
-
-    source_path: Path
-    origin_prefix: str
+    source: Source
     report_rejection: Callable[[Rejection], object]
     report_progress: Callable[[ImportCounts], object]
     counts: ImportCounts = field(default_factory=ImportCounts, init=False)
@@ -53,15 +50,17 @@ class CatalogImport:
                 connection.commit()
                 self.report_progress(self.counts)
             if self.counts == ImportCounts(skipped_count=self.counts.skipped_count):
-                raise InvalidSourceError(f"{self.source_path.name} holds no songs.")
+                raise InvalidSourceError(f"{self.source.name} holds no songs.")
             update_tiers(connection)
         return self.counts
 
     def read_songs(self) -> Iterator[IncomingSong]:
-        for file in list_source_files(self.source_path):
+        for file in list_source_files(self.source):
             for row in read_rows(file):
                 result = (
-                    validate_row(row, self.origin_prefix) if isinstance(row, SourceRow) else row
+                    validate_row(row, self.source.origin_prefix)
+                    if isinstance(row, SourceRow)
+                    else row
                 )
                 if isinstance(result, Rejection):
                     self.reject_row(result)
@@ -112,5 +111,5 @@ def claim_ids(connection: Connection, song_ids: list[str]) -> set[str]:
 
 def build_duplicate_rejection(song_id: str, song: IncomingSong) -> Rejection:
     if song.declared_id:
-        return Rejection(song.location, f"id: An earlier song in this import has {song_id!r}.")
+        return Rejection(song.location, f"An earlier song in this import has the id {song_id!r}.")
     return Rejection(song.location, f"The sheet is a copy of song {song_id}.", "skipped")

@@ -7,6 +7,7 @@ from pathlib import PurePosixPath
 from fretleaf.catalog.importing.headings import read_heading_fields
 from fretleaf.catalog.importing.notation import has_notation
 from fretleaf.catalog.importing.records import Location, Rejection, SourceRow
+from fretleaf.catalog.importing.text import normalize_newlines
 
 DIRECTIVE = re.compile(r"\{\s*+(\w++)[\s:]++([^{}\n]++)\}")
 META_VALUE = re.compile(r"(\w++)[\s:=]++(.+)")
@@ -24,10 +25,6 @@ DIRECTIVES_BY_FIELD = {
     "video_id": ("video_id",),
     "rating_count": ("rating_count",),
 }
-
-
-def normalize_newlines(text: str) -> str:
-    return text.replace("\r\n", "\n").replace("\r", "\n")
 
 
 def parse_sheets(text: str, path: str) -> Iterator[SourceRow | Rejection]:

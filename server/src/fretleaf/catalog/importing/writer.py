@@ -7,10 +7,11 @@ from typing import Any, NamedTuple
 from sqlalchemy import Connection, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
+from fretleaf.catalog.importing.bulk_sql import copy_rows, select_values
 from fretleaf.catalog.importing.records import ImportCounts, IncomingSong
 from fretleaf.catalog.models import TIERS, SearchEntry, SearchWord, Song
-from fretleaf.catalog.search.terms import build_song_terms, list_song_tokens
-from fretleaf.database import copy_rows, match_any, select_values
+from fretleaf.catalog.search.terms import build_name_terms
+from fretleaf.database import match_any
 
 
 class StoredSong(NamedTuple):
@@ -85,6 +86,7 @@ def build_song_row(
 def build_entry_row(
     song_id: str, song: IncomingSong, stored_song: StoredSong | None
 ) -> dict[str, Any]:
+    names = (song.content.title, song.content.artist)
     return {
         "id": song_id,
         "title": song.content.title,
@@ -92,11 +94,12 @@ def build_entry_row(
         "type": song.content.type,
         "rating_count": song.rating_count,
         "tier": stored_song.tier if stored_song else TIERS[-1],
-        "terms": build_song_terms(song.content.title, song.content.artist),
+        "terms": " ".join(build_name_terms(name).terms for name in names),
     }
 
 
 def add_search_words(connection: Connection, entry_rows: list[dict[str, Any]]) -> None:
-    words = {word for row in entry_rows for word in list_song_tokens(row["title"], row["artist"])}
+    names = {row[field] for row in entry_rows for field in ("title", "artist")}
+    words = {token for name in names for token in build_name_terms(name).tokens}
     statement = insert(SearchWord).from_select([SearchWord.word], select_values(words))
     connection.execute(statement.on_conflict_do_nothing())

@@ -37,6 +37,11 @@ def split_words(text: str) -> list[str]:
     return WORD.findall(normalize_text(text))
 
 
+def split_compounds(text: str) -> list[list[str]]:
+    """Group the words that only punctuation separates: "AC/DC Live" gives [[ac, dc], [live]]."""
+    return [WORD.findall(compound) for compound in normalize_text(text).split()]
+
+
 def build_key(words: list[str]) -> str:
     """Join `words` without spaces or a leading "the", so that spacing does not matter."""
     has_article = len(words) > 1 and words[0] == "the"

@@ -1,24 +1,15 @@
 """Finds songs by title and artist."""
 
 from dataclasses import dataclass
-from typing import NamedTuple
 
-from sqlalchemy import bindparam, cast, literal_column, select
-from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy import Connection
 
 from fretleaf.catalog.limits import MAX_RESULT_COUNT
-from fretleaf.catalog.models import TIERS, SearchEntry
-from fretleaf.catalog.search import terms
+from fretleaf.catalog.search.corrections import list_corrected_classes
+from fretleaf.catalog.search.index import MatchClass, SongSummary, find_matches
 from fretleaf.catalog.search.normalization import split_words
+from fretleaf.catalog.search.queries import Query, list_literal_classes, remove_filler
 from fretleaf.extensions import db
-
-
-class SongSummary(NamedTuple):
-    id: str
-    title: str
-    artist: str
-    type: str
-    rating_count: int
 
 
 @dataclass(frozen=True)
@@ -27,31 +18,36 @@ class SongPage:
     next: int | None
 
 
-TIER_STATEMENTS = [
-    select(*(getattr(SearchEntry, name) for name in SongSummary._fields))
-    .where(SearchEntry.tier == literal_column(str(tier)))
-    .where(SearchEntry.terms.bool_op("@@")(cast(bindparam("pattern"), TSQUERY)))
-    .order_by(SearchEntry.rating_count.desc(), SearchEntry.id)
-    .limit(bindparam("row_limit"))
-    for tier in TIERS
-]
-
-
-def search_songs(query: str, page: int, page_size: int) -> SongPage:
+def search_songs(text: str, page: int, page_size: int) -> SongPage:
+    """Every page is a slice of one ordered list, so paging has no gaps or repeats."""
+    words = split_words(text)
+    if not words:
+        return SongPage([], None)
     end_index = page * page_size
-    songs = find_songs(split_words(query), min(end_index + 1, MAX_RESULT_COUNT))
+    # A transaction would end in a rollback, on which psycopg discards its prepared statements.
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        songs = find_songs(connection, words, min(end_index + 1, MAX_RESULT_COUNT))
     next_page = page + 1 if len(songs) > end_index else None
     return SongPage(songs[end_index - page_size : end_index], next_page)
 
 
-def find_songs(words: list[str], song_limit: int) -> list[SongSummary]:
-    if not words:
-        return []
-    songs: dict[str, SongSummary] = {}
-    for pattern in (terms.build_key_prefix_pattern(words), terms.build_all_words_pattern(words)):
-        for statement in TIER_STATEMENTS:
-            for row in db.session.execute(statement, {"pattern": pattern, "row_limit": song_limit}):
-                songs.setdefault(row.id, SongSummary(*row))
-                if len(songs) == song_limit:
-                    return list(songs.values())
-    return list(songs.values())
+def find_songs(connection: Connection, words: list[str], song_limit: int) -> list[SongSummary]:
+    reduced_query = remove_filler(words)
+    match_classes = list_literal_classes(Query(words)) + list_literal_classes(reduced_query)
+    songs = collect_songs(connection, match_classes, song_limit)
+    if songs:
+        return songs
+    return collect_songs(connection, list_corrected_classes(connection, reduced_query), song_limit)
+
+
+def collect_songs(
+    connection: Connection, match_classes: list[MatchClass], song_limit: int
+) -> list[SongSummary]:
+    """Return the first `song_limit` distinct songs of `match_classes`, class by class."""
+    songs_by_id: dict[str, SongSummary] = {}
+    for match_class in dict.fromkeys(match_classes):
+        for song in find_matches(connection, match_class, song_limit):
+            songs_by_id.setdefault(song.id, song)
+        if len(songs_by_id) >= song_limit:
+            break
+    return list(songs_by_id.values())[:song_limit]

@@ -4,10 +4,12 @@ Words hold only letters, digits and marks, so neither syntax needs quoting.
 """
 
 from collections.abc import Iterable
+from functools import lru_cache
+from typing import NamedTuple
 
 import regex
 
-from fretleaf.catalog.search.normalization import build_key, split_words
+from fretleaf.catalog.search.normalization import build_key, split_compounds
 
 # A prefix scan (`:*`) reads every posting of every term in its range, while an exact term
 # lets GIN skip ahead. Short prefixes have the most postings, so they are stored as terms.
@@ -15,36 +17,36 @@ STORED_PREFIX_LENGTH = 4
 # Keeps a term under PostgreSQL's limit of 2,046 bytes.
 MAX_TERM_LENGTH = 100
 KEY_MARKER = "^"
+NAME_CACHE_SIZE = 20_000
 
 UNSPACED_RUN = regex.compile(r"([\p{Han}\p{scx=Hiragana}\p{scx=Katakana}\p{Hangul}\p{Thai}]+)")
 
 
+class NameTerms(NamedTuple):
+    tokens: set[str]
+    terms: str
+
+
 def split_tokens(words: Iterable[str]) -> list[str]:
     """Cut scripts written without spaces into overlapping pairs. Other words stay whole."""
-    tokens: list[str] = []
-    for word in words:
-        for run in filter(None, UNSPACED_RUN.split(word)):
-            if UNSPACED_RUN.match(run):
-                tokens.extend(run[index : index + 2] for index in range(len(run)))
-            else:
-                tokens.append(run[:MAX_TERM_LENGTH])
-    return tokens
+    text = UNSPACED_RUN.sub(separate_pairs, " ".join(words))
+    return [token[:MAX_TERM_LENGTH] for token in text.split()]
 
 
-def list_song_tokens(title: str, artist: str) -> set[str]:
-    """Return a song's tokens, with joined forms: "AC/DC" gives ac, dc and acdc."""
-    words = set()
-    for compound in f"{title} {artist}".split():
-        parts = split_words(compound)
-        words.update([*parts, "".join(parts)])
-    return set(split_tokens(words))
+def separate_pairs(match: regex.Match[str]) -> str:
+    run = match[0]
+    return "".join(f" {run[index : index + 2]} " for index in range(len(run)))
 
 
-def build_song_terms(title: str, artist: str) -> str:
-    tokens = list_song_tokens(title, artist)
+# An artist recurs throughout an import.
+@lru_cache(maxsize=NAME_CACHE_SIZE)
+def build_name_terms(name: str) -> NameTerms:
+    """Index a title or an artist: "AC/DC" gives ac, dc, acdc, their prefixes and ^acdc."""
+    compounds = split_compounds(name)
+    words = [word for compound in compounds for word in compound]
+    tokens = set(split_tokens({*words, *map("".join, compounds)}))
     prefixes = {token[:length] for token in tokens for length in range(1, STORED_PREFIX_LENGTH + 1)}
-    keys = {build_key_term(split_words(name)) for name in (title, artist)}
-    return " ".join(tokens | prefixes | keys)
+    return NameTerms(tokens, " ".join([*tokens | prefixes, build_key_term(words)]))
 
 
 def build_key_term(words: list[str]) -> str:
