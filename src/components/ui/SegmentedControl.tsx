@@ -1,0 +1,65 @@
+import NativeSegmentedControl from "@react-native-segmented-control/segmented-control";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { CONTROL_HEIGHTS, RADII, INLINE_CONTROL_WIDTH, TEXT_VARIANTS, useTheme } from "@/themes";
+
+import { playSelectionHaptic } from "./haptics";
+
+interface SegmentedControlProps<Value> {
+  values: readonly Value[];
+  selectedValue: Value;
+  getLabel: (value: Value) => string;
+  onSelect: (value: Value) => void;
+  /** Sizes the control by its segments, for a form row. Otherwise it fills its parent's width. */
+  isInline?: boolean;
+}
+
+export function SegmentedControl<Value>({
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+  isInline = false,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors, scheme } = useTheme();
+  const labels = values.map((value) => getLabel(value));
+  const { fontFamily, fontSize } = TEXT_VARIANTS.controlStrong;
+  const fontStyle = {
+    fontFamily,
+    fontSize,
+    color: colors.labelPrimary,
+    fontWeight: "normal",
+  } as const;
+
+  function selectSegment(index: number): void {
+    const value = values[index];
+    if (value !== undefined) {
+      playSelectionHaptic();
+      onSelect(value);
+    }
+  }
+
+  return (
+    <NativeSegmentedControl
+      values={labels}
+      // On Android the library reads each segment's accessibility label from `testIDS`.
+      {...{ testIDS: labels }}
+      selectedIndex={values.indexOf(selectedValue)}
+      onChange={(event) => selectSegment(event.nativeEvent.selectedSegmentIndex)}
+      appearance={scheme}
+      backgroundColor={colors.controlFill}
+      tintColor={colors.segmentSelected}
+      fontStyle={fontStyle}
+      activeFontStyle={fontStyle}
+      sliderStyle={styles.selection}
+      style={[styles.control, isInline && styles.inline]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { height: CONTROL_HEIGHTS.compact, borderRadius: CONTROL_HEIGHTS.compact / 2 },
+  inline: { width: INLINE_CONTROL_WIDTH },
+  selection: { borderRadius: RADII.pill },
+});

@@ -1,0 +1,67 @@
+import Trash from "lucide-react-native/icons/trash";
+import { useRef, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { createStylesHook, SPACING } from "@/themes";
+
+import { playSelectionHaptic } from "./haptics";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+/** In points. Never reached, so that a swipe to the right is left to the tab pager. */
+const UNREACHABLE_DRAG_OFFSET = 10_000;
+
+interface SwipeToRemoveProps {
+  label: string;
+  onRemove: () => void;
+  children: ReactNode;
+}
+
+/** Calls `onRemove` after a swipe to the left. The row offers screen readers its own action. */
+export function SwipeToRemove({ label, onRemove, children }: SwipeToRemoveProps): ReactElement {
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function handleOpen(): void {
+    playSelectionHaptic();
+    onRemove();
+    // The row stays if the removal is cancelled or fails, and a list may reuse it.
+    swipeableRef.current?.close();
+  }
+
+  function renderAction(): ReactElement {
+    return (
+      <View aria-hidden style={styles.action}>
+        <Icon icon={Trash} color="labelInverse" />
+        <Text variant="controlStrong" color="labelInverse">
+          {label}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      dragOffsetFromLeftEdge={UNREACHABLE_DRAG_OFFSET}
+      overshootRight={false}
+      renderRightActions={renderAction}
+      onSwipeableWillOpen={handleOpen}
+      childrenContainerStyle={styles.row}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { backgroundColor: colors.backgroundElevated },
+  action: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xxl,
+    backgroundColor: colors.negative,
+  },
+}));
