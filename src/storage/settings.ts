@@ -1,5 +1,6 @@
 import { boolean, number, object, string, type InferType, type NumberSchema } from "yup";
 
+import { NECK_ORIENTATIONS } from "@/lib/diagrams";
 import { FONT_SIZE_RANGE, SILENCE_SECONDS_RANGE, type IntegerRange } from "@/lib/limits";
 import { GUITAR_TUNING_IDS, INSTRUMENTS, UKULELE_TUNING_IDS } from "@/lib/voicings";
 import type { KeyValueStore } from "@/services/types";
@@ -11,7 +12,6 @@ import { readStoredJson } from "./storedJson";
 const SETTINGS_KEY = "settings.v1";
 
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
-export const NECK_ORIENTATIONS = ["sideways", "upright"] as const;
 
 function defineInteger({ min, max }: IntegerRange): NumberSchema {
   return number().integer().min(min).max(max);
@@ -33,6 +33,8 @@ const settingsSchema = object({
 
 export type Settings = InferType<typeof settingsSchema>;
 
+export const DEFAULT_SETTINGS: Settings = settingsSchema.getDefault();
+
 /** A missing or invalid setting takes its default, and leaves the others as stored. */
 export async function loadSettings(store: KeyValueStore): Promise<Settings> {
   const storedEntries = Object.entries((await readStoredJson(store, SETTINGS_KEY)) ?? {});
@@ -42,6 +44,6 @@ export async function loadSettings(store: KeyValueStore): Promise<Settings> {
   return settingsSchema.cast(Object.fromEntries(validEntries));
 }
 
-export function saveSettings(store: KeyValueStore, settings: Partial<Settings>): Promise<void> {
+export function saveSettings(store: KeyValueStore, settings: Settings): Promise<void> {
   return store.setItem(SETTINGS_KEY, JSON.stringify(settings));
 }

@@ -1,0 +1,8 @@
+export { ChordDiagram } from "./ChordDiagram";
+export {
+  describeVariation,
+  formatChordName,
+  formatChordQuality,
+  formatTuningName,
+  formatVariationCaption,
+} from "./chordTexts";
