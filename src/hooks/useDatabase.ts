@@ -1,0 +1,83 @@
+import {
+  useMutation,
+  useQuery,
+  type QueryClient,
+  type QueryFilters,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { createContext } from "react";
+
+import type { Database, DatabaseChange } from "@/storage/database";
+import type { RecordType } from "@/storage/schema";
+
+import { useReportSaveError } from "./useReportSaveError";
+import { useRequiredContext } from "./useRequiredContext";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    queryMeta: { recordTypes: readonly RecordType[] };
+  }
+}
+
+export const DatabaseContext = createContext<Database | null>(null);
+
+export function useDatabase(): Database {
+  return useRequiredContext(DatabaseContext, "DatabaseContext");
+}
+
+interface DatabaseQueryOptions<Result> extends Pick<
+  UseQueryOptions<Result>,
+  "queryKey" | "enabled" | "placeholderData" | "gcTime"
+> {
+  /** The query runs again whenever a record of one of these types changes. */
+  recordTypes: readonly RecordType[];
+  read: (database: Database) => Promise<Result>;
+}
+
+export function useDatabaseQuery<Result>({
+  queryKey,
+  recordTypes,
+  read,
+  ...queryOptions
+}: DatabaseQueryOptions<Result>): UseQueryResult<Result> {
+  const database = useDatabase();
+  return useQuery({
+    ...queryOptions,
+    // Each account has its own file, and must never see another's cached results.
+    queryKey: [database.fileName, ...queryKey],
+    queryFn: () => read(database),
+    meta: { recordTypes },
+    staleTime: Infinity,
+  });
+}
+
+export type DatabaseMutation<Input = void, Result = void> = UseMutationResult<Result, Error, Input>;
+
+/** Runs `write` and shows a toast if it fails. The queries that it affects refresh themselves. */
+export function useDatabaseMutation<Input = void, Result = void>(
+  write: (database: Database, input: Input) => Promise<Result>,
+  onSuccess?: (result: Result, input: Input) => void,
+): DatabaseMutation<Input, Result> {
+  const database = useDatabase();
+  const reportSaveError = useReportSaveError();
+  return useMutation({
+    mutationFn: (input) => write(database, input),
+    onSuccess,
+    onError: reportSaveError,
+  });
+}
+
+export async function refreshAffectedQueries(
+  queryClient: QueryClient,
+  change: DatabaseChange,
+): Promise<void> {
+  const filters: QueryFilters = {
+    predicate: (query) =>
+      change.recordTypes.some((recordType) => query.meta?.recordTypes.includes(recordType)),
+  };
+  // Invalidation alone would let a first read that began before the change stand as fresh.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}

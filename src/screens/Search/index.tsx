@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import Info from "lucide-react-native/icons/info";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { Banner, SearchField } from "@/components/ui";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { useRecentSearches } from "@/hooks/useRecentSearches";
+import { QUERY_LENGTH_RANGE } from "@/lib/limits";
+import { PAGE_MARGIN, SPACING } from "@/themes";
+
+import { RecentSearches } from "./RecentSearches";
+import { SearchContent } from "./SearchContent";
+import { useSearchState } from "./useSearchState";
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation(["search", "common"]);
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const recentSearches = useRecentSearches();
+  const [text, setText] = useState("");
+  const query = text.trim();
+  const search = useSearchState(query);
+  const isTooShort = query.length < QUERY_LENGTH_RANGE.min;
+  const isTooLong = query.length > QUERY_LENGTH_RANGE.max;
+
+  function saveQuery(): void {
+    if (!isTooShort && !isTooLong) {
+      recentSearches.addQuery(query);
+    }
+  }
+
+  function openSong(songRef: string): void {
+    Keyboard.dismiss();
+    saveQuery();
+    navigation.navigate("Sheet", { songRef });
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.controls}>
+        <SearchField
+          accessibilityLabel={t("fieldLabel")}
+          placeholder={t("placeholder")}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={saveQuery}
+        />
+        {isTooLong && (
+          <Banner icon={Info} message={t("queryTooLong", { max: QUERY_LENGTH_RANGE.max })} />
+        )}
+        {(!isOnline || search.hasFailed) && (
+          <Banner
+            icon={WifiOff}
+            message={isOnline ? t("unreachable") : t("offline")}
+            action={
+              search.hasFailed ? { label: t("common:tryAgain"), onPress: search.retry } : undefined
+            }
+          />
+        )}
+      </View>
+      {isTooShort && <RecentSearches onSelect={setText} />}
+      {!isTooShort && !isTooLong && <SearchContent search={search} onOpenSong={openSong} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  controls: { gap: SPACING.md, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.lg },
+});

@@ -1,0 +1,49 @@
+import { useState } from "react";
+import { useDebounce } from "use-debounce";
+
+import type { SearchResult } from "@/api/catalog";
+import { useCatalogSearch } from "@/hooks/useCatalogSearch";
+import { QUERY_LENGTH_RANGE } from "@/lib/limits";
+
+const SEARCH_DEBOUNCE_MS = 300;
+
+export interface SearchResponse {
+  query: string;
+  results: SearchResult[];
+}
+
+export interface SearchState {
+  /** The latest response. It stays while a newer query is loading, and when that query fails. */
+  response: SearchResponse | null;
+  hasFailed: boolean;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+  retry: () => void;
+}
+
+function isSearchable(query: string): boolean {
+  return query.length >= QUERY_LENGTH_RANGE.min && query.length <= QUERY_LENGTH_RANGE.max;
+}
+
+export function useSearchState(typedQuery: string): SearchState {
+  const [query] = useDebounce(typedQuery, SEARCH_DEBOUNCE_MS);
+  const search = useCatalogSearch(isSearchable(query) ? query : null);
+  const [response, setResponse] = useState<SearchResponse | null>(null);
+
+  if (search.data && search.data !== response?.results) {
+    setResponse({ query, results: search.data });
+  }
+  if (!isSearchable(query) && response) {
+    setResponse(null);
+  }
+
+  return {
+    response,
+    hasFailed: search.isError && !search.isFetching,
+    hasMore: search.hasNextPage,
+    isLoadingMore: search.isFetchingNextPage,
+    loadMore: search.fetchNextPage,
+    retry: search.isFetchNextPageError ? search.fetchNextPage : search.refetch,
+  };
+}

@@ -1,0 +1,33 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import type { Services } from "@/services/types";
+
+import { createWavPlayer } from "./audioPlayer";
+import { createConnectivity } from "./connectivity";
+import { filePicker } from "./filePicker";
+import { microphone } from "./microphone";
+import { printer } from "./printer";
+import { shareSheet } from "./shareSheet";
+import { openSqlConnection } from "./sqlConnection";
+import { tokenStore } from "./tokenStore";
+import { VideoView } from "./VideoView";
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    sendRequest: (request) => fetch(request),
+    openSqlConnection,
+    getTime: Date.now,
+    generateUuid: randomUUID,
+    keyValueStore: AsyncStorage,
+    tokenStore,
+    connectivity: createConnectivity(),
+    microphone,
+    audioPlayer: createWavPlayer(),
+    printer,
+    shareSheet,
+    filePicker,
+    VideoView,
+  };
+}

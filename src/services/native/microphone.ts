@@ -1,0 +1,35 @@
+import { AudioModule, requestRecordingPermissionsAsync } from "expo-audio";
+
+import type { Microphone } from "@/services/types";
+
+/** 44.1 kHz is the one rate that every Android device must support. */
+const STREAM_OPTIONS = { sampleRate: 44_100, channels: 1, encoding: "float32" };
+
+/** Uses expo-audio's stream because its recorder always writes a file. */
+export const microphone: Microphone = {
+  async requestPermission() {
+    const { granted } = await requestRecordingPermissionsAsync();
+    return granted;
+  },
+
+  async openStream(onSamples) {
+    const stream = new AudioModule.AudioStream(STREAM_OPTIONS);
+    const subscription = stream.addListener("audioStreamBuffer", (buffer) =>
+      onSamples(new Float32Array(buffer.data)),
+    );
+
+    function closeStream(): void {
+      subscription.remove();
+      stream.stop();
+      stream.release();
+    }
+
+    try {
+      await stream.start();
+    } catch (error) {
+      closeStream();
+      throw error;
+    }
+    return closeStream;
+  },
+};
