@@ -31,7 +31,7 @@ function createComponentProject(platform) {
     testMatch: ["**/__tests__/**/*.test.tsx"],
     resolver: "react-native-worklets/jest/resolver.js",
     transform: { "\\.mjs$": "babel-jest" },
-    setupFilesAfterEnv: ["<rootDir>/testing/setUpNativeModules.js"],
+    setupFilesAfterEnv: ["<rootDir>/testing/setUpComponentTests.js"],
   };
 }
 

@@ -1,0 +1,22 @@
+// Replaces the libraries that need a native view or a layout pass, which Jest does not have.
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+// The working half of @shopify/flash-list/jestSetup, whose other half names a missing export.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+require("react-native-reanimated").setUpTests();
+
+// SQLite's WebAssembly compiles in real time, which fake timers do not wait for.
+beforeAll(() => require("sql.js")());
+
+// Not enabled globally, because React's scheduler must capture the real timers on import.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
