@@ -2,7 +2,7 @@
 import type { ApiSchemas } from "@/api/client";
 import { buildSearchKeys } from "@/lib/songs";
 import { RECORD_TYPES, type NewRecordRows, type RecordType } from "@/storage/schema";
-import type { PulledRow } from "@/storage/sync/outcome";
+import type { PulledRow } from "@/storage/sync/pulledRows";
 
 type PulledChanges = ApiSchemas["PulledChanges"];
 

@@ -4,13 +4,13 @@ import { and, eq, inArray, isNull, sql, type SQL } from "drizzle-orm";
 import type { Database, Orm } from "@/storage/database";
 import {
   RECORD_TABLES,
-  RECORD_TYPES,
   type RecordRows,
   type RecordTable,
   type RecordType,
 } from "@/storage/schema";
 
 import { selectSyncState } from "./state";
+import { listPendingTypes } from "./summary";
 
 const MAX_BATCH_RECORD_COUNT = 500;
 /** In UTF-16 code units. Each takes at most 3 bytes, so a request stays under the limit of 4 MB. */
@@ -95,7 +95,7 @@ export function readBatch(database: Database): Promise<Batch> {
       recordCount: 0,
       jsonLength: 0,
     };
-    for (const recordType of RECORD_TYPES) {
+    for (const recordType of await listPendingTypes(orm)) {
       if (!(await addRows(orm, batch, recordType))) {
         break;
       }

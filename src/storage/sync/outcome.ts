@@ -1,25 +1,12 @@
 /** Stores the server's answer to a batch. */
-import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
-
 import type { Database, Orm } from "@/storage/database";
-import {
-  RECORD_TABLES,
-  syncState,
-  type NewRecordRows,
-  type RecordTable,
-  type RecordType,
-} from "@/storage/schema";
+import { RECORD_TABLES, syncState, type RecordType } from "@/storage/schema";
 import { updateUserSongReferences } from "@/storage/userSongReferences";
 
 import type { Batch } from "./batch";
+import { upsertPulledRows, type PulledRow } from "./pulledRows";
 import { markAcceptedRows, markRejectedRows, type Rejection } from "./pushedRows";
-import { countPendingRecords } from "./summary";
-
-/** Keeps a statement under SQLite's limit of 32,766 parameters. */
-const ROW_COUNT_PER_INSERT = 500;
-const PRESERVED_COLUMN_NAMES = ["id", "isRemovedFromCatalog"];
-
-export type PulledRow = NewRecordRows[RecordType];
+import { listPendingTypes } from "./summary";
 
 export interface BatchOutcome {
   /** Has an entry for each record type with at least one row. */
@@ -30,32 +17,9 @@ export interface BatchOutcome {
   clockOffsetMs: number | null;
 }
 
-function buildReplacementColumns(table: RecordTable): Record<string, SQL> {
-  const columns = Object.entries(getTableColumns(table)).filter(
-    ([name]) => !PRESERVED_COLUMN_NAMES.includes(name),
-  );
-  return Object.fromEntries(
-    columns.map(([name, column]) => [name, sql`excluded.${sql.identifier(column.name)}`]),
-  );
-}
-
-/** A pending row is not replaced. If it loses once it is pushed, the response has the winner. */
-async function upsertPulledRows(orm: Orm, table: RecordTable, rows: PulledRow[]): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROW_COUNT_PER_INSERT) {
-    await orm
-      .insert(table)
-      .values(rows.slice(start, start + ROW_COUNT_PER_INSERT))
-      .onConflictDoUpdate({
-        target: table.id,
-        set: buildReplacementColumns(table),
-        setWhere: eq(table.isPending, false),
-      });
-  }
-}
-
 /** The id matters only for pending records. Renewing it separates copies restored from a backup. */
 async function renewUnusedDeviceId(orm: Orm, deviceId: string): Promise<void> {
-  if ((await countPendingRecords(orm)) === 0) {
+  if ((await listPendingTypes(orm)).length === 0) {
     await orm.update(syncState).set({ deviceId });
   }
 }

@@ -1,7 +1,7 @@
-import { count, eq } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import type { Database, Orm } from "@/storage/database";
-import { RECORD_TABLES } from "@/storage/schema";
+import { RECORD_TABLES, RECORD_TYPES, type RecordType } from "@/storage/schema";
 
 import { selectSyncState } from "./state";
 
@@ -12,24 +12,28 @@ export interface SyncSummary {
   pendingCount: number;
 }
 
-export async function countPendingRecords(orm: Orm): Promise<number> {
-  let pendingCount = 0;
-  for (const table of Object.values(RECORD_TABLES)) {
-    const [row] = await orm
-      .select({ rowCount: count() })
-      .from(table)
-      .where(eq(table.isPending, true));
-    pendingCount += row?.rowCount ?? 0;
-  }
-  return pendingCount;
+/** The counts are in the order of `RECORD_TYPES`. */
+async function selectPendingCounts(orm: Orm): Promise<number[]> {
+  const subqueries = RECORD_TYPES.map((recordType) => {
+    const table = RECORD_TABLES[recordType];
+    return sql`(select count(*) from ${table} where ${table.isPending} = 1)`;
+  });
+  const [counts = []] = await orm.values<number[]>(sql`select ${sql.join(subqueries, sql`, `)}`);
+  return counts;
+}
+
+export async function listPendingTypes(orm: Orm): Promise<RecordType[]> {
+  const counts = await selectPendingCounts(orm);
+  return RECORD_TYPES.filter((_recordType, index) => counts[index] !== 0);
 }
 
 export function getSyncSummary(database: Database): Promise<SyncSummary> {
   return database.read(async (orm) => {
     const state = await selectSyncState(orm);
+    const counts = await selectPendingCounts(orm);
     return {
       lastSyncedAt: state?.lastSyncedAt ?? null,
-      pendingCount: await countPendingRecords(orm),
+      pendingCount: counts.reduce((total, count) => total + count, 0),
     };
   });
 }

@@ -1,0 +1,43 @@
+import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+
+import type { Orm } from "@/storage/database";
+import type { NewRecordRows, RecordTable, RecordType } from "@/storage/schema";
+
+const PRESERVED_COLUMN_NAMES = ["id", "isRemovedFromCatalog"];
+
+export type PulledRow = NewRecordRows[RecordType];
+
+/** Passes all `rows` as one JSON parameter. A column that a row lacks takes its default. */
+function selectJsonRows(table: RecordTable, rows: PulledRow[]): SQL {
+  const values = Object.entries(getTableColumns(table)).map(
+    ([name, column]) =>
+      sql`coalesce(value ->> ${name}, ${sql.param(column.default ?? null, column)})`,
+  );
+  // Without a WHERE clause, SQLite reads the upsert's ON as a join constraint.
+  return sql`select ${sql.join(values, sql`, `)} from json_each(${JSON.stringify(rows)}) where true`;
+}
+
+function buildReplacementColumns(table: RecordTable): Record<string, SQL> {
+  const columns = Object.entries(getTableColumns(table)).filter(
+    ([name]) => !PRESERVED_COLUMN_NAMES.includes(name),
+  );
+  return Object.fromEntries(
+    columns.map(([name, column]) => [name, sql`excluded.${sql.identifier(column.name)}`]),
+  );
+}
+
+/** A pending row is not replaced. If it loses once it is pushed, the response has the winner. */
+export async function upsertPulledRows(
+  orm: Orm,
+  table: RecordTable,
+  rows: PulledRow[],
+): Promise<void> {
+  await orm
+    .insert(table)
+    .select(selectJsonRows(table, rows))
+    .onConflictDoUpdate({
+      target: table.id,
+      set: buildReplacementColumns(table),
+      setWhere: eq(table.isPending, false),
+    });
+}
