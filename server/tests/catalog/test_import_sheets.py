@@ -106,9 +106,10 @@ def test_plain_text_is_named_by_its_heading_or_file_name(import_sheet, file_name
 
 
 @pytest.mark.parametrize(
-    "first_line", ["[Verse]", "Verse 1:", "Chorus", "Capo 2", "Capo on the 2nd fret", "Key: G"]
+    "first_line",
+    ["[Verse]", "Verse 1:", "Chorus", "Capo 2", "Capo on the 2nd fret", "Key: G", "From: Ana"],
 )
-def test_section_or_setting_is_not_a_title(import_sheet, first_line):
+def test_section_setting_or_credit_is_not_a_title(import_sheet, first_line):
     assert import_sheet(f"{first_line}\n{VERSE}", "Last Ferry.txt")["title"] == "Last Ferry"
 
 

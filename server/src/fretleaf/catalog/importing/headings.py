@@ -8,7 +8,8 @@ from fretleaf.catalog.importing.notation import has_notation
 LABELLED_LINE = re.compile(r"(title|song|artist|band|by|key)\s*:(.+)", re.IGNORECASE)
 FIELDS_BY_LABEL = {"song": "title", "band": "artist", "by": "artist", "key": "original_key"}
 SECTION_LINE = re.compile(r"[\[{#].*|.*:|(intro|verse|chorus)[\s\d]*(:.*)?", re.IGNORECASE)
-SETTING_LINE = re.compile(r"\b(capo|tuning)\b|^(tempo|time) ?:|^key of ", re.IGNORECASE)
+SETTING_LINE = re.compile(r".*\b(capo|tuning)\b.*|(tempo ?:|time ?:|key of ).*", re.IGNORECASE)
+CREDIT_LINE = re.compile(r"((album|date|from|subject) ?:|(tabbed|transcribed) by).*", re.IGNORECASE)
 NAME_SEPARATOR = re.compile(r" [-\N{EN DASH}\N{EM DASH}] | (?:chords|tabs?) by ", re.IGNORECASE)
 BYLINE_PREFIX = re.compile(r"^by ", re.IGNORECASE)
 MAX_HEADING_LINE_COUNT = 2
@@ -54,6 +55,7 @@ def read_labelled_lines(preamble: list[str]) -> dict[str, str]:
 
 
 def is_name(line: str) -> bool:
-    if LABELLED_LINE.fullmatch(line) or SECTION_LINE.fullmatch(line) or SETTING_LINE.search(line):
+    other_lines = (LABELLED_LINE, SECTION_LINE, SETTING_LINE, CREDIT_LINE)
+    if any(pattern.fullmatch(line) for pattern in other_lines):
         return False
     return any(character.isalnum() for character in line)
