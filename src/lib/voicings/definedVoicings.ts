@@ -8,7 +8,7 @@ import {
 } from "./types";
 
 /** Identifies a voicing among the variations of one chord, instrument and tuning. */
-export function getVoicingId(voicing: Voicing): string {
+function getVoicingId(voicing: Voicing): string {
   return ("keys" in voicing ? voicing.keys : voicing.frets).join(",");
 }
 

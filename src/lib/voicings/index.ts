@@ -1,4 +1,4 @@
-export { applyDefinition, getVoicingId } from "./definedVoicings";
+export { applyDefinition } from "./definedVoicings";
 export {
   type FrettedCaption,
   getFrettedCaption,

@@ -1,11 +1,10 @@
-import { SEMITONES_PER_OCTAVE, transposeChordSymbol } from "@/lib/chords";
+import { parseChord, SEMITONES_PER_OCTAVE, transposeChordSymbol } from "@/lib/chords";
 
 import { isOpenPosition } from "./fretted/frets";
-import { getHandCost } from "./fretted/handCost";
+import { findFirstFrettedVoicing } from "./fretted/frettedVoicings";
 import { getPositionCost } from "./fretted/neckCost";
-import { listPlacements } from "./fretted/placements";
-import { getChordShape } from "./getChordShape";
-import type { Tuning } from "./tunings";
+import { getEffort } from "./fretted/rankCandidates";
+import { STANDARD_TUNINGS, type Tuning } from "./tunings";
 import type { FrettedInstrument, FrettedVoicing } from "./types";
 
 export interface CapoRating {
@@ -26,7 +25,7 @@ const CAPO_PENALTY = 0.15;
 const CAPO_PENALTY_PER_FRET = 0.05;
 
 function getDifficulty(voicing: FrettedVoicing, instrument: FrettedInstrument): number {
-  const effort = getHandCost(listPlacements(voicing)) + getPositionCost(voicing.frets, instrument);
+  const effort = getEffort(voicing, instrument) + getPositionCost(voicing.frets, instrument);
   return effort + (isOpenPosition(voicing.frets) ? 0 : CLOSED_SHAPE_DIFFICULTY);
 }
 
@@ -48,16 +47,16 @@ function findEasiestCapo(difficulties: number[], instrument: FrettedInstrument):
 function listVoicingsByCapo(
   soundingSymbols: readonly string[],
   instrument: FrettedInstrument,
-  tuning?: Tuning,
+  tuning: Tuning,
 ): FrettedVoicing[][] {
   const symbolsByCapo = Array.from({ length: SEMITONES_PER_OCTAVE }, (_, capo) => [
     ...new Set(soundingSymbols.map((symbol) => transposeChordSymbol(symbol, -capo, "sharp"))),
   ]);
   // Chords of one quality share their twelve transpositions, so each is searched once.
-  const voicingsBySymbol = new Map<string, FrettedVoicing | undefined>();
+  const voicingsBySymbol = new Map<string, FrettedVoicing | null>();
   for (const symbol of new Set(symbolsByCapo.flat())) {
-    const shape = getChordShape(symbol, instrument, tuning);
-    if (shape?.instrument === instrument) voicingsBySymbol.set(symbol, shape.variations[0]);
+    const chord = parseChord(symbol);
+    voicingsBySymbol.set(symbol, chord && findFirstFrettedVoicing({ chord, instrument, tuning }));
   }
   return symbolsByCapo.map((symbols) =>
     symbols.flatMap((symbol) => voicingsBySymbol.get(symbol) ?? []),
@@ -68,7 +67,7 @@ function listVoicingsByCapo(
 export function rateCapoPositions(
   soundingSymbols: readonly string[],
   instrument: FrettedInstrument,
-  tuning?: Tuning,
+  tuning: Tuning = STANDARD_TUNINGS[instrument],
 ): CapoRating[] {
   const ratings = listVoicingsByCapo(soundingSymbols, instrument, tuning).map((voicings, capo) => ({
     capo,

@@ -6,6 +6,7 @@ import {
   toPitchClass,
 } from "@/lib/chords";
 
+const POWER_CHORD_TONE_COUNT = 2;
 const MIN_EXTENDED_TONE_COUNT = 5;
 
 /** Optional degrees, and the extensions a semitone away from them. */
@@ -13,6 +14,10 @@ const DISSONANT_DEGREES: Partial<Record<Degree, Degree[]>> = {
   third: ["eleventh"],
   fifth: ["sharpEleventh", "flatThirteenth"],
 };
+
+export function isPowerChord(chord: Chord): boolean {
+  return chord.tones.length === POWER_CHORD_TONE_COUNT;
+}
 
 export function isExtendedChord(chord: Chord): boolean {
   return chord.tones.length >= MIN_EXTENDED_TONE_COUNT;

@@ -9,11 +9,12 @@ import type {
 
 import { assignFingers } from "./assignFingers";
 import { findFamiliarShape } from "./familiarShapes";
-import { listPitches, MUTED, OPEN } from "./frets";
+import { getFretSpan, listPitches, MUTED, OPEN } from "./frets";
 import { createFrettedVoicing } from "./frettedVoicings";
 import { isUnobstructed, listPlacements } from "./placements";
 
 const MAX_DEFINED_FRET = 24;
+const MAX_DEFINED_FRET_SPAN = 5;
 
 function fitsInstrument(frets: number[], { chord, instrument, tuning }: FrettedQuery): boolean {
   const areFretsValid = frets.every(
@@ -21,6 +22,7 @@ function fitsInstrument(frets: number[], { chord, instrument, tuning }: FrettedQ
   );
   const pitches = listPitches(frets, tuning);
   if (frets.length !== tuning.length || !areFretsValid || pitches.length === 0) return false;
+  if (getFretSpan(frets) > MAX_DEFINED_FRET_SPAN) return false;
   // A note outside the chord is the author's choice in standard tuning, and a mismatch in others.
   const isStandard =
     listStringNames(tuning).join() === listStringNames(STANDARD_TUNINGS[instrument]).join();

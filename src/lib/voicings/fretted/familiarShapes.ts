@@ -1,4 +1,4 @@
-import { parseChord, toPitchClass } from "@/lib/chords";
+import { type Chord, parseChord, toPitchClass } from "@/lib/chords";
 import { hasNonChordBass } from "@/lib/voicings/tones";
 import type { Tuning } from "@/lib/voicings/tunings";
 import type { FrettedQuery } from "@/lib/voicings/types";
@@ -57,36 +57,51 @@ function areTuningsParallel(first: Tuning, second: Tuning, frets: number[]): boo
   return offsets.every((offset) => offset === offsets[0]);
 }
 
-function findExactShape(
-  frets: number[],
-  tuning: Tuning,
-  kind: ShapeKind,
-): FamiliarShape | undefined {
-  if (kind === "movable" && frets.includes(OPEN)) return undefined;
-  const shapes = SHAPE_INDEXES[kind].get(getShapeKey(frets, kind));
-  return shapes?.find((shape) => areTuningsParallel(shape.tuning, tuning, frets));
-}
-
-/** The table entry for `frets`. A guitar slash chord may add open bass strings to it, as D/A does. */
-export function findFamiliarShape(frets: number[], query: FrettedQuery): FamiliarShape | undefined {
-  const { chord, instrument, tuning } = query;
-  const shape = findExactShape(frets, tuning, "fixed") ?? findExactShape(frets, tuning, "movable");
-  if (shape || !chord.bass || instrument !== "guitar") return shape;
-  const bassIndex = frets.findIndex((fret) => fret !== MUTED);
-  if (frets[bassIndex] !== OPEN) return undefined;
-  const upperFrets = frets.map((fret, index) => (index === bassIndex ? MUTED : fret));
-  return findFamiliarShape(upperFrets, query);
+function countNotes(chord: Chord): number {
+  return chord.tones.length + (hasNonChordBass(chord) ? 1 : 0);
 }
 
 /**
- * False for a valid shape that is taught for a chord with more or fewer tones, as Am7/G is for
- * Am/G. On ukulele a slash note is one more tone, so there Am7 is the shape of Am/G.
+ * False for a shape that is taught for a chord with more or fewer tones, as Am7/G is for Am/G.
+ * On ukulele a slash note is one more tone, so there Am7 is the shape of Am/G.
  */
-export function isTaughtForChord(
+function isTaughtForChord(
   shape: FamiliarShape,
   { chord, instrument, tuning }: FrettedQuery,
 ): boolean {
-  const slashToneCount = instrument === "ukulele" && hasNonChordBass(chord) ? 1 : 0;
-  const toneCount = Math.min(chord.tones.length + slashToneCount, tuning.length);
-  return parseChord(shape.symbol)?.tones.length === toneCount;
+  const shapeChord = parseChord(shape.symbol);
+  const noteCount = Math.min(countNotes(chord), tuning.length);
+  if (!shapeChord || countNotes(shapeChord) !== noteCount) return false;
+  return instrument === "ukulele" || shapeChord.tones.length === chord.tones.length;
+}
+
+function findShapeOfKind(
+  frets: number[],
+  query: FrettedQuery,
+  kind: ShapeKind,
+): FamiliarShape | undefined {
+  const shapes = SHAPE_INDEXES[kind].get(getShapeKey(frets, kind));
+  return shapes?.find(
+    (shape) =>
+      areTuningsParallel(shape.tuning, query.tuning, frets) && isTaughtForChord(shape, query),
+  );
+}
+
+function findExactShape(frets: number[], query: FrettedQuery): FamiliarShape | undefined {
+  const fixedShape = findShapeOfKind(frets, query, "fixed");
+  if (fixedShape || frets.includes(OPEN)) return fixedShape;
+  return findShapeOfKind(frets, query, "movable");
+}
+
+/** The table entry for `frets`. A guitar slash chord may add open bass strings, as D/A does. */
+export function findFamiliarShape(frets: number[], query: FrettedQuery): FamiliarShape | undefined {
+  let shape = findExactShape(frets, query);
+  if (!query.chord.bass || query.instrument !== "guitar") return shape;
+  const upperFrets = [...frets];
+  let bassIndex = frets.findIndex((fret) => fret !== MUTED);
+  while (!shape && upperFrets[bassIndex] === OPEN) {
+    upperFrets[bassIndex++] = MUTED;
+    shape = findExactShape(upperFrets, { ...query, chord: { ...query.chord, bass: null } });
+  }
+  return shape;
 }

@@ -8,7 +8,7 @@ import {
 
 import { getHighestFret, getLowestFret, LAST_OPEN_POSITION_FRET, listPitches } from "./frets";
 import { isBarre, listPlacements } from "./placements";
-import { type Candidate, rankCandidates } from "./rankCandidates";
+import { type Candidate, findCheapestCandidate, rankCandidates } from "./rankCandidates";
 import { searchFrets } from "./searchFrets";
 import { listSearchRules } from "./searchRules";
 import { fillSelection, selectVariations } from "./selectVariations";
@@ -35,4 +35,13 @@ export function listFrettedVoicings(query: FrettedQuery): FrettedVoicing[] {
     if (selection.length >= MIN_VARIATION_COUNT) break;
   }
   return selection.map((candidate) => createFrettedVoicing(candidate, query));
+}
+
+/** The first result of listFrettedVoicings, at a fraction of its cost. */
+export function findFirstFrettedVoicing(query: FrettedQuery): FrettedVoicing | null {
+  for (const rules of listSearchRules(query)) {
+    const candidate = findCheapestCandidate(searchFrets(query, rules), query);
+    if (candidate) return createFrettedVoicing(candidate, query);
+  }
+  return null;
 }

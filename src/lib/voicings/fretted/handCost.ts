@@ -10,7 +10,7 @@ const UPPER_FINGER_BARRE_COST = 0.8;
 const COMPRESSION_COST_PER_FRET = 0.15;
 const INDEX_STRETCH_COST = 1;
 const LITTLE_FINGER_STRETCH_COST = 1.5;
-const RING_FINGER_STRETCH_COST = 4;
+const RING_FINGER_STRETCH_COST = 3;
 const REACH_COST_PER_STRING = 0.8;
 
 /** One finger a fret costs nothing; two frets more than that is unplayable. */

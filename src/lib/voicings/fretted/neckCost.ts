@@ -39,11 +39,12 @@ function getMuteCost(frets: number[], instrument: FrettedInstrument): number {
 }
 
 /** Above open position, an open bass string is idiomatic, while other open strings are not. */
-function getOpenStringCost(frets: number[]): number {
+function getOpenStringCost(frets: number[], instrument: FrettedInstrument): number {
   const excessFretCount = getHighestFret(frets) - LAST_OPEN_POSITION_FRET;
   if (excessFretCount <= 0 || !frets.includes(OPEN)) return 0;
   const firstPressedIndex = frets.findIndex((fret) => fret > OPEN);
-  if (!frets.includes(OPEN, firstPressedIndex)) return HIGH_POSITION_OPEN_BASS_COST;
+  const hasOpenTreble = instrument === "ukulele" || frets.includes(OPEN, firstPressedIndex);
+  if (!hasOpenTreble) return HIGH_POSITION_OPEN_BASS_COST;
   return HIGH_POSITION_OPEN_STRING_COST + excessFretCount * OPEN_STRING_COST_PER_FRET;
 }
 
@@ -57,5 +58,5 @@ export function getPositionCost(frets: number[], instrument: FrettedInstrument):
 /** The cost of the span, muted strings and open strings, whichever fingers hold `frets`. */
 export function getLayoutCost(frets: number[], instrument: FrettedInstrument): number {
   const spanCost = SPAN_COSTS[instrument][getFretSpan(frets)] ?? Infinity;
-  return spanCost + getMuteCost(frets, instrument) + getOpenStringCost(frets);
+  return spanCost + getMuteCost(frets, instrument) + getOpenStringCost(frets, instrument);
 }

@@ -2,7 +2,7 @@ import type { ChordTone, Degree, SpelledNote } from "@/lib/chords";
 import { isExtendedChord } from "@/lib/voicings/tones";
 import type { FrettedQuery } from "@/lib/voicings/types";
 
-const MIN_REQUIRED_TONE_COUNT = 2;
+const MIN_REQUIRED_NOTE_COUNT = 2;
 
 /** The order in which required degrees are dropped; unlisted degrees are never dropped. */
 const OMISSION_ORDER: Degree[] = [
@@ -35,14 +35,14 @@ function listRequiredTones({ chord, instrument, tuning }: FrettedQuery): ChordTo
  * the strings or fingers. Every set has the slash note.
  */
 export function listRequiredNoteSets(query: FrettedQuery): SpelledNote[][] {
+  const { bass } = query.chord;
   let tones = listRequiredTones(query);
   const toneSets = [tones];
   for (const degree of OMISSION_ORDER) {
-    if (tones.length <= MIN_REQUIRED_TONE_COUNT) break;
+    if (tones.length + (bass ? 1 : 0) <= MIN_REQUIRED_NOTE_COUNT) break;
     if (!tones.some((tone) => tone.degree === degree)) continue;
     tones = tones.filter((tone) => tone.degree !== degree);
     toneSets.push(tones);
   }
-  const { bass } = query.chord;
   return bass ? toneSets.map((toneSet) => [...toneSet, bass]) : toneSets;
 }

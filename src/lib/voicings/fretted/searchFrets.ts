@@ -87,6 +87,7 @@ export function searchFrets(query: FrettedQuery, rules: SearchRules): number[][]
     if (!notes || state.missingCount > tuning.length - stringIndex) return;
     const isBass = isGuitar && state.soundingCount === 0;
     for (const note of notes) {
+      if (note.fret > state.maxFret) break;
       if ((isBass && note.pitchClassBit !== bassMask) || (note.isOpen && !canBeOpen)) continue;
       const next = addNote(state, note, isBass, rules);
       if (!next) continue;

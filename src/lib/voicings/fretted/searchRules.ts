@@ -1,4 +1,5 @@
 import type { SpelledNote } from "@/lib/chords";
+import { isPowerChord } from "@/lib/voicings/tones";
 import type { FrettedQuery } from "@/lib/voicings/types";
 
 import { listRequiredNoteSets } from "./requiredNotes";
@@ -15,7 +16,6 @@ export interface SearchRules {
 
 type SearchLimits = Omit<SearchRules, "requiredNotes">;
 
-const POWER_CHORD_TONE_COUNT = 2;
 /** Where the neck of a typical acoustic instrument meets its body. */
 const NECK_JOINT_FRETS = { guitar: 14, ukulele: 12 };
 
@@ -28,7 +28,7 @@ const RELAXED_LIMITS: SearchLimits = {
 
 function getIdiomaticLimits({ chord, instrument }: FrettedQuery): SearchLimits {
   return {
-    minStringCount: chord.tones.length === POWER_CHORD_TONE_COUNT ? 3 : 4,
+    minStringCount: isPowerChord(chord) ? 3 : 4,
     maxFret: NECK_JOINT_FRETS[instrument],
     maxFretWithOpenTreble: 5,
     canMuteAnyInnerString: false,
@@ -37,9 +37,9 @@ function getIdiomaticLimits({ chord, instrument }: FrettedQuery): SearchLimits {
 
 /** Successively weaker rules. Most chords have enough variations after the first. */
 export function listSearchRules(query: FrettedQuery): SearchRules[] {
-  const idiomaticLimits = getIdiomaticLimits(query);
-  return listRequiredNoteSets(query).flatMap((requiredNotes) => [
-    { requiredNotes, ...idiomaticLimits },
-    { requiredNotes, ...RELAXED_LIMITS },
-  ]);
+  const limitLevels = [getIdiomaticLimits(query), RELAXED_LIMITS];
+  if (isPowerChord(query.chord)) limitLevels.push({ ...RELAXED_LIMITS, minStringCount: 2 });
+  return listRequiredNoteSets(query).flatMap((requiredNotes) =>
+    limitLevels.map((limits) => ({ requiredNotes, ...limits })),
+  );
 }

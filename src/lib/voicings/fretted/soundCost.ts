@@ -1,8 +1,8 @@
 import { type Chord, type ChordTone, toPitchClass } from "@/lib/chords";
-import { hasNonChordBass, isAvoidedTone } from "@/lib/voicings/tones";
+import { hasNonChordBass, isAvoidedTone, isPowerChord } from "@/lib/voicings/tones";
 import type { FrettedQuery } from "@/lib/voicings/types";
 
-import { listPitches } from "./frets";
+import { listPitches, MUTED } from "./frets";
 
 const OMITTED_OPTIONAL_TONE_COST = 0.5;
 const OMITTED_REQUIRED_TONE_COST = 1;
@@ -10,6 +10,8 @@ const AVOIDED_TONE_COST = 1;
 const DOUBLED_NON_CHORD_BASS_COST = 0.7;
 const UNISON_COST = 0.8;
 const DESCENDING_INTERVAL_COST = 2;
+const NO_TREBLE_COST = 1.5;
+const TREBLE_STRING_COUNT = 2;
 const SEMITONE_COST = 1;
 const LOW_SECOND_COST = 2;
 const WIDE_INTERVAL_COST = 1.5;
@@ -49,6 +51,11 @@ function getSpacingCost(pitches: number[]): number {
   return cost;
 }
 
+function getRegisterCost(chord: Chord, frets: number[]): number {
+  const hasTreble = frets.slice(-TREBLE_STRING_COUNT).some((fret) => fret !== MUTED);
+  return hasTreble || isPowerChord(chord) ? 0 : NO_TREBLE_COST;
+}
+
 /** How far `frets` is from a complete, evenly spaced voicing of the chord. */
 export function getSoundCost(frets: number[], { chord, instrument, tuning }: FrettedQuery): number {
   const pitches = listPitches(frets, tuning);
@@ -59,5 +66,10 @@ export function getSoundCost(frets: number[], { chord, instrument, tuning }: Fre
   }
   // A ukulele has no bass register, and unisons are part of its ordinary shapes.
   if (instrument === "ukulele") return cost;
-  return cost + getSpacingCost(pitches) + getBassDoublingCost(chord, pitchClasses);
+  return (
+    cost +
+    getSpacingCost(pitches) +
+    getRegisterCost(chord, frets) +
+    getBassDoublingCost(chord, pitchClasses)
+  );
 }

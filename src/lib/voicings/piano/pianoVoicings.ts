@@ -16,6 +16,8 @@ import {
 } from "./inversions";
 import { assignLeftHandFingers, assignRightHandFingers, MAX_KEYS_PER_HAND } from "./pianoFingers";
 
+/** B3, the key below middle C. */
+const HIGHEST_LEFT_HAND_KEY = 59;
 const MIN_HAND_DISTANCE_SEMITONES = 3;
 const TWO_HAND_VOICING_COUNT = 2;
 
@@ -37,7 +39,11 @@ export function createPianoVoicing(
 
 /** Shifts `leftKeys` by octaves to just below `rightKeys`. */
 function combineHands(chord: Chord, leftKeys: number[], rightKeys: number[]): PianoVoicing {
-  const distance = Math.min(...rightKeys) - MIN_HAND_DISTANCE_SEMITONES - Math.max(...leftKeys);
+  const maxKey = Math.min(
+    HIGHEST_LEFT_HAND_KEY,
+    Math.min(...rightKeys) - MIN_HAND_DISTANCE_SEMITONES,
+  );
+  const distance = maxKey - Math.max(...leftKeys);
   const shift = distance - toPitchClass(distance);
   return createPianoVoicing(
     chord,
