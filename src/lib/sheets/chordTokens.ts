@@ -9,6 +9,7 @@ const LOWERCASE_NOTE_PATTERN = /^[a-h]|\/[a-h](?=[#b♯♭]?$)/g;
 const MARKS = "(?:\\([IVX]+\\))?[*~'†!?,]*";
 const BALANCED_TEXT = "(?:[^()]|\\([^()]*\\))+?";
 const DECORATED_PATTERN = new RegExp(`^(\\(?)(${BALANCED_TEXT})(${MARKS}(?:\\)${MARKS})?)$`);
+const UNDECORATED_PATTERN = /^[\w#/]+$/;
 const BAR_PATTERN = /^:?\|+[:.\]]?$/;
 const NO_CHORD_PATTERN = /^\(?n\.?c\.?\)?$/i;
 const REPEAT_COUNT_PATTERN = /^[([]?(?:[x×] ?\d{1,2}|\d{1,2} ?[x×])[)\]]?$/i;
@@ -22,7 +23,7 @@ export interface DecoratedChord {
 
 /** Separates parentheses and marks from a chord: the core of `(Em)*` and of `(Em` is `Em`. */
 export function splitDecorations(text: string): DecoratedChord {
-  const match = DECORATED_PATTERN.exec(text);
+  const match = UNDECORATED_PATTERN.test(text) ? null : DECORATED_PATTERN.exec(text);
   return { prefix: match?.[1] ?? "", core: match?.[2] ?? text, suffix: match?.[3] ?? "" };
 }
 

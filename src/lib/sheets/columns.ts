@@ -1,6 +1,6 @@
 import { eastAsianWidth } from "get-east-asian-width";
 
-import type { PositionedChord } from "./types";
+import type { PositionedChord, SheetChord } from "./types";
 
 /**
  * Text indexed by monospace column. A wide character is followed by an empty cell, and a combining
@@ -37,13 +37,18 @@ export function measureText(text: string): number {
   return splitCells(text).length;
 }
 
+/** A chord symbol has only narrow characters, while an annotation may hold any text. */
+export function measureChord({ text, symbol }: SheetChord): number {
+  return symbol === null ? measureText(text) : text.length;
+}
+
 export function measureIndent(text: string): number {
   return text.length - text.trimStart().length;
 }
 
 /** Returns the column after the chord's last character, or 0 without a chord. */
 export function getEndColumn(chord: PositionedChord | undefined): number {
-  return chord ? chord.column + measureText(chord.text) : 0;
+  return chord ? chord.column + measureChord(chord) : 0;
 }
 
 export function shiftColumns(chords: PositionedChord[], distance: number): PositionedChord[] {

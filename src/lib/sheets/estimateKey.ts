@@ -8,6 +8,10 @@ interface Triad {
   key: string;
   pitchClass: number;
   isMinor: boolean;
+  /** The share of the song's chords, 0..1. */
+  share: number;
+  isFirst: boolean;
+  isLast: boolean;
 }
 
 const MINOR_THIRD = 3;
@@ -20,38 +24,49 @@ const FIRST_CHORD_WEIGHT = 0.2;
 const LAST_CHORD_WEIGHT = 0.2;
 const TONIC_SHARE_WEIGHT = 0.4;
 
-/** Guesses the key from the chords: the tonic that most of them fit, and that opens or closes the song. */
+/**
+ * Guesses the key from the chords: the tonic that most of them fit, and that opens or closes the
+ * song.
+ */
 export function estimateKey(sheet: Sheet): string | null {
-  const sequence = listChordSequence(sheet.lines);
-  const triadsBySymbol = new Map(
-    [...new Set(sequence)].map((symbol) => [symbol, getTriad(symbol)]),
-  );
-  const triads = sequence.flatMap((symbol) => triadsBySymbol.get(symbol) ?? []);
-  const tonics = new Map(triads.map((triad) => [triad.key, triad]));
-
-  const candidates = [...tonics.values()].map((tonic) => ({
-    tonic,
-    score: scoreKey(tonic, triads),
-  }));
+  const triads = listTriads(listChordSequence(sheet.lines));
+  const tonics = [...new Map(triads.map((triad) => [triad.key, triad])).values()];
+  const candidates = tonics.map((tonic) => ({ key: tonic.key, score: scoreKey(tonic, triads) }));
   candidates.sort((first, second) => second.score - first.score);
-  return candidates[0]?.tonic.key ?? null;
+  return candidates[0]?.key ?? null;
 }
 
-function getTriad(symbol: string): Triad | null {
-  const chord = parseChord(symbol);
-  if (!chord) return null;
-  const { note, pitchClass } = chord.root;
-  const intervals = chord.tones.map((tone) => toPitchClass(tone.pitchClass - pitchClass));
-  const isMinor = intervals.includes(MINOR_THIRD) && !intervals.includes(MAJOR_THIRD);
-  return { key: isMinor ? `${note}m` : note, pitchClass, isMinor };
+/** Reduces each distinct symbol to its root and third. */
+function listTriads(sequence: string[]): Triad[] {
+  const countsBySymbol = new Map<string, number>();
+  for (const symbol of sequence) countsBySymbol.set(symbol, (countsBySymbol.get(symbol) ?? 0) + 1);
+
+  return [...countsBySymbol].flatMap(([symbol, count]) => {
+    const chord = parseChord(symbol);
+    if (!chord) return [];
+    const { note, pitchClass } = chord.root;
+    const intervals = chord.tones.map((tone) => toPitchClass(tone.pitchClass - pitchClass));
+    const isMinor = intervals.includes(MINOR_THIRD) && !intervals.includes(MAJOR_THIRD);
+    return {
+      key: isMinor ? `${note}m` : note,
+      pitchClass,
+      isMinor,
+      share: count / sequence.length,
+      isFirst: symbol === sequence[0],
+      isLast: symbol === sequence.at(-1),
+    };
+  });
 }
 
 function scoreKey(tonic: Triad, triads: Triad[]): number {
-  const fittingCount = triads.filter((triad) => isInKey(triad, tonic)).length;
-  const tonicCount = triads.filter((triad) => triad.key === tonic.key).length;
-  let score = (fittingCount + tonicCount * TONIC_SHARE_WEIGHT) / triads.length;
-  if (triads[0]?.key === tonic.key) score += FIRST_CHORD_WEIGHT;
-  if (triads.at(-1)?.key === tonic.key) score += LAST_CHORD_WEIGHT;
+  let score = 0;
+  for (const triad of triads) {
+    if (isInKey(triad, tonic)) score += triad.share;
+    if (triad.key !== tonic.key) continue;
+    score += triad.share * TONIC_SHARE_WEIGHT;
+    if (triad.isFirst) score += FIRST_CHORD_WEIGHT;
+    if (triad.isLast) score += LAST_CHORD_WEIGHT;
+  }
   return score;
 }
 

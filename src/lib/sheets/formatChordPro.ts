@@ -6,7 +6,9 @@ import { isSectionName } from "./parser/sectionNames";
 import type { Directive, Statement } from "./parser/types";
 import type { PositionedChord, SheetChord, TabStaff } from "./types";
 
-/** Rewrites a body in any supported format as ChordPro. Directives and `#` comments stay as typed. */
+/**
+ * Rewrites a body in any supported format as ChordPro. Directives and `#` comments stay as typed.
+ */
 export function formatChordPro(body: string): string {
   return readStatements(body).flatMap(formatStatement).join("\n");
 }

@@ -1,6 +1,6 @@
 import { formatChordLine } from "./columns";
-import { layoutSheet } from "./layout/layoutSheet";
-import type { PairRow, SheetRow } from "./layout/types";
+import { layoutPlainRows } from "./layout/layoutSheet";
+import type { PlainPairRow, PlainRow } from "./layout/types";
 import type { Sheet } from "./types";
 
 const LEFT_TO_RIGHT_MARK = "\u200e";
@@ -13,9 +13,12 @@ export interface ShareHeader {
   details: string[];
 }
 
-/** Writes a sheet as plain text with chords above lyrics. Lines wrap only if `columnCount` is given. */
+/**
+ * Writes a sheet as plain text with chords above lyrics. Lines wrap only if `columnCount` is
+ * given.
+ */
 export function formatSheetText(sheet: Sheet, columnCount = Infinity): string {
-  return layoutSheet(sheet, columnCount, { chorusInset: 0 }).map(formatRow).join("\n");
+  return layoutPlainRows(sheet, columnCount, { chorusInset: 0 }).map(formatRow).join("\n");
 }
 
 /** Writes "Title – Artist", the details and the body of an arranged sheet. */
@@ -25,7 +28,7 @@ export function formatShareText(sheet: Sheet, { title, artist, details }: ShareH
   return `${header}\n\n${formatSheetText(sheet)}`.trimEnd();
 }
 
-function formatRow(row: SheetRow): string {
+function formatRow(row: PlainRow): string {
   switch (row.kind) {
     case "blank":
       return "";
@@ -38,7 +41,7 @@ function formatRow(row: SheetRow): string {
   }
 }
 
-function formatPairChords({ chords, direction }: PairRow): string {
+function formatPairChords({ chords, direction }: PlainPairRow): string {
   const line = formatChordLine(chords);
   // Chord symbols are Latin, so a text viewer needs marks to order them like the lyrics below.
   return direction === "rtl"

@@ -1,5 +1,6 @@
 import { type FieldName, findField } from "./parser/findField";
 import { normalizeLines } from "./parser/normalizeLines";
+import { parseSheet } from "./parser/parseSheet";
 import { readDirective } from "./parser/readDirective";
 import { readPlainMetadata } from "./parser/readPlainMetadata";
 import type { Directive } from "./parser/types";
@@ -21,7 +22,14 @@ export function removeFields(body: string, names: FieldName[]): string {
     directives: readLineDirectives(text),
   }));
   const allDirectives = lines.flatMap((line) => line.directives);
-  const removed = new Set(names.map((name) => findField(allDirectives, name)));
+  const { metadata } = parseSheet(body);
+  const removed = new Set(
+    names.map((name) => {
+      const field = findField(allDirectives, name);
+      // The parser leaves a line such as `Artist: ...` in the middle of a song as a lyric.
+      return name === "key" || field?.value === metadata[name] ? field : undefined;
+    }),
+  );
 
   const remainingLines = lines.flatMap(({ text, directives }) => {
     const remaining = directives.filter((directive) => !removed.has(directive));

@@ -6,7 +6,9 @@ import type { SongFields } from "./types";
 const EXTENSION_PATTERN = /\.[a-z][a-z\d]{1,7}$/i;
 const ONSONG_EXTENSION_PATTERN = /\.onsong$/i;
 
-/** Moves a song's title, artist and key from its text to fields. Returns null if it has no content. */
+/**
+ * Moves a song's title, artist and key from its text to fields. Returns null if it has no content.
+ */
 export function readSong(text: string, fileName: string): SongFields | null {
   const { metadata, lines } = parseSheet(text);
   if (lines.length === 0 && metadata.title === null) return null;

@@ -17,7 +17,9 @@ const SAMPLE_LENGTH = 2000;
 /** A text file may hold a stray control character, such as the end-of-file mark of DOS. */
 const MAX_CONTROL_CHARACTER_SHARE = 0.02;
 
-/** Reads a ChordPro, OnSong or plain text file into its songs, or gives the reason for refusing it. */
+/**
+ * Reads a ChordPro, OnSong or plain text file into its songs, or gives the reason for refusing it.
+ */
 export function readSongFile(fileName: string, bytes: Uint8Array): SongFileResult {
   if (bytes.length > MAX_FILE_BYTES)
     return refuseFile({ reason: "fileTooLarge", limit: MAX_FILE_BYTES });

@@ -46,7 +46,10 @@ export function readTitleBlock(
   return { title, artist: artistParts.join(SHARE_TITLE_SEPARATOR) || null, remainder };
 }
 
-/** A name is plain text: no chord, heading, staff or directive, and no comma that continues a verse. */
+/**
+ * A name is plain text: no chord, heading, staff or directive, and no comma that continues a
+ * verse.
+ */
 function isName(line: string): boolean {
   if (line.length > MAX_NAME_LENGTH || line.endsWith(",")) return false;
   const content = parseSheet(line).lines[0]?.content;

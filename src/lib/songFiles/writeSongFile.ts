@@ -4,6 +4,8 @@ import type { SongFields } from "./types";
 
 const FIELD_NAMES = ["title", "artist", "key"] as const;
 const EXTENSION = ".cho";
+const BYTE_ORDER_MARK = "\ufeff";
+const NON_ASCII_PATTERN = /[^ -~\n]/;
 const FALLBACK_STEM = "Song";
 /** At four bytes a character, the name stays below the 255 bytes that file systems allow. */
 const MAX_STEM_LENGTH = 60;
@@ -21,7 +23,10 @@ export function writeSongFile(song: SongFields): SongFile {
   const names = FIELD_NAMES.filter((name) => song[name]?.trim());
   const header = names.map((name) => `{${name}: ${collapseSpaces(song[name] ?? "")}}`).join("\n");
   const body = formatChordPro(removeFields(song.body, names));
-  return { fileName: createFileName(song.title), text: `${header}\n\n${body}\n` };
+  const text = `${header}\n\n${body}\n`;
+  // Readers guess a file's encoding, and a few accents are too little evidence for UTF-8.
+  const signature = NON_ASCII_PATTERN.test(text) ? BYTE_ORDER_MARK : "";
+  return { fileName: createFileName(song.title), text: signature + text };
 }
 
 function createFileName(title: string): string {

@@ -34,6 +34,15 @@ describe("metadata", () => {
     },
   );
 
+  test("chords beside a capo remark are chords", () => {
+    const sheet = parseSheet("Intro: G D  (capo 2)");
+    expect([sheet.metadata.capo, listChordSymbols(sheet)]).toEqual([2, ["G", "D"]]);
+  });
+
+  test.each(["Song: [G]of the weir", "C\nSong: of the weir"])("%j is not a title", (body) => {
+    expect(formatBody(body)).toContain("Song: of the weir");
+  });
+
   test("a second capo line stays visible", () => {
     expect(formatBody("Capo 2\nslow\nCapo 4")).toBe("slow\nCapo 4");
   });
@@ -86,6 +95,12 @@ describe("other directives", () => {
     ["haul {c: twice}", "haul\ntwice"],
   ])("the words of %j are kept", (body, text) => {
     expect(formatBody(body)).toBe(text);
+  });
+
+  test("a reference shows its directive's value", () => {
+    expect(formatBody("{composer: Ada Reed}\n{c: Music by %{composer}%{year|, %{}}}")).toBe(
+      "Music by Ada Reed",
+    );
   });
 
   test("chords in a comment are chords", () => {

@@ -7,7 +7,9 @@ const MAX_ALIGNED_MEASURE_WIDTH = 24;
 const OPENING_PATTERN = /^\(+$/;
 const CLOSING_PATTERN = /^[),:]+$/;
 
-/** Moves tokens right where a longer chord would touch the next one; the others keep their columns. */
+/**
+ * Moves tokens right where a longer chord would touch the next one; the others keep their columns.
+ */
 export function separateChords(chords: PositionedChord[]): PositionedChord[] {
   let previous: PositionedChord | undefined;
   return chords.map(({ text, symbol, column }) => {
@@ -59,10 +61,11 @@ export function groupByBar(line: PositionedChord[]): PositionedChord[][] {
 }
 
 function joinMeasures(measures: Measure[], alignedWidths: number[]): PositionedChord[] {
+  const line: PositionedChord[] = [];
   let column = 0;
-  return measures.flatMap(({ tokens, width }, index) => {
-    const positioned = shiftColumns(tokens, column);
+  measures.forEach(({ tokens, width }, index) => {
+    for (const token of shiftColumns(tokens, column)) line.push(token);
     column += Math.max(width, alignedWidths[index] ?? 0);
-    return positioned;
   });
+  return line;
 }

@@ -1,49 +1,41 @@
-import { measureText } from "@/lib/sheets/columns";
+import { measureChord, measureText } from "@/lib/sheets/columns";
 import type { PositionedChord, Segment } from "@/lib/sheets/types";
 
 import type { AlignedLine } from "./pairRows";
 
 const CHORD_GAP_COLUMNS = 1;
-/** Letters of the scripts in which a hyphen can extend a word: Latin, Greek, Cyrillic and Hebrew. */
+/**
+ * Letters of the scripts in which a hyphen can extend a word: Latin, Greek, Cyrillic and Hebrew.
+ */
 const WORD_CHARACTER_PATTERN = /[A-Za-z'’\u00c0-\u05ea\u1e00-\u1fff]/;
 
 /** Puts each chord above its text, and stretches the text where chords would otherwise touch. */
 export function alignSegments(segments: Segment[]): AlignedLine {
   const chords: PositionedChord[] = [];
-  const nextCharacters = listNextCharacters(segments);
   let lyrics = "";
-  let column = 0;
-  let lastCharacter = "";
+  let previousText = "";
+  let lyricsWidth = 0;
+  let minChordColumn = 0;
 
-  segments.forEach(({ chord, text }, index) => {
-    if (chord) chords.push({ text: chord.text, symbol: chord.symbol, column });
-    lastCharacter = text.at(-1) ?? lastCharacter;
-    const textWidth = measureText(text);
-    const isFollowedByChord = chord !== null && index < segments.length - 1;
-    const minWidth = isFollowedByChord ? measureText(chord.text) + CHORD_GAP_COLUMNS : 0;
-
-    if (textWidth >= minWidth) {
-      lyrics += text;
-    } else {
-      const isInsideWord = isWordCharacter(lastCharacter) && isWordCharacter(nextCharacters[index]);
-      lyrics += text + (isInsideWord ? "-" : " ").repeat(minWidth - textWidth);
+  for (const { chord, text } of segments) {
+    const column = Math.max(lyricsWidth, minChordColumn);
+    if (chord) {
+      chords.push({ text: chord.text, symbol: chord.symbol, column });
+      minChordColumn = column + measureChord(chord) + CHORD_GAP_COLUMNS;
     }
-    column += Math.max(textWidth, minWidth);
-  });
+    if (text === "") continue;
+
+    if (column > lyricsWidth) lyrics += getPadding(previousText, text).repeat(column - lyricsWidth);
+    lyrics += text;
+    lyricsWidth = column + measureText(text);
+    previousText = text;
+  }
   return { chords, lyrics: lyrics.trimEnd() };
 }
 
-/** For each segment, the first lyric character after it. */
-function listNextCharacters(segments: Segment[]): string[] {
-  const characters: string[] = [];
-  let next = "";
-  for (let index = segments.length - 1; index >= 0; index -= 1) {
-    characters.push(next);
-    next = segments[index]?.text[0] ?? next;
-  }
-  return characters.reverse();
-}
-
-function isWordCharacter(character = ""): boolean {
-  return WORD_CHARACTER_PATTERN.test(character);
+function getPadding(textBefore: string, textAfter: string): string {
+  const isInsideWord =
+    WORD_CHARACTER_PATTERN.test(textBefore.slice(-1)) &&
+    WORD_CHARACTER_PATTERN.test(textAfter.charAt(0));
+  return isInsideWord ? "-" : " ";
 }

@@ -1,4 +1,4 @@
-import { getEndColumn, measureText } from "@/lib/sheets/columns";
+import { getEndColumn, measureChord, measureText } from "@/lib/sheets/columns";
 import type { PositionedChord } from "@/lib/sheets/types";
 
 export const CONTINUATION_INDENT = 2;
@@ -59,7 +59,7 @@ export class ChordQueue {
 
 /** Cuts any chord or annotation that is wider than a whole row into adjacent pieces. */
 export function splitWideChords(chords: PositionedChord[], maxWidth: number): PositionedChord[] {
-  if (chords.every((chord) => measureText(chord.text) <= maxWidth)) return chords;
+  if (chords.every((chord) => measureChord(chord) <= maxWidth)) return chords;
 
   return chords.flatMap(({ text, symbol, column }) => {
     let piece: PositionedChord = { text: "", symbol, column };

@@ -1,10 +1,11 @@
+import { splitSegments } from "@/lib/sheets/splitSegments";
 import type { PositionedChord, Sheet, SheetLine } from "@/lib/sheets/types";
 
 import { alignChordLines } from "./alignChordLines";
 import { alignSegments } from "./alignSegments";
 import { layoutStaff } from "./layoutStaff";
 import { createPairRows } from "./pairRows";
-import type { SheetRow } from "./types";
+import type { PairRow, PlainPairRow, PlainRow, SheetRow } from "./types";
 import { wrapChordLine } from "./wrapChordLine";
 import { wrapLine, wrapText } from "./wrapLine";
 
@@ -16,7 +17,9 @@ const MIN_COLUMN_COUNT = 12;
 interface LayoutOptions {
   /** Columns that chorus rows leave free for their rule. */
   chorusInset?: number;
-  /** Returns only the first rows, so that a first screen need not wait for a long sheet's layout. */
+  /**
+   * Returns only the first rows, so that a first screen need not wait for a long sheet's layout.
+   */
   maxRowCount?: number;
 }
 
@@ -24,10 +27,20 @@ interface LayoutOptions {
 export function layoutSheet(
   sheet: Sheet,
   columnCount: number,
-  options: LayoutOptions = {},
+  options?: LayoutOptions,
 ): SheetRow[] {
+  return layoutPlainRows(sheet, columnCount, options).map((row) =>
+    row.kind === "pair" ? addSegments(row) : row,
+  );
+}
+
+export function layoutPlainRows(
+  sheet: Sheet,
+  columnCount: number,
+  options: LayoutOptions = {},
+): PlainRow[] {
   const { chorusInset = CHORUS_INSET_COLUMNS, maxRowCount = Infinity } = options;
-  const rows: SheetRow[] = [];
+  const rows: PlainRow[] = [];
   let index = 0;
 
   while (index < sheet.lines.length && rows.length < maxRowCount) {
@@ -58,7 +71,7 @@ function getAlignedGroup(lines: SheetLine[], start: number): SheetLine[] {
   }));
 }
 
-function layoutLine({ content, isChorus }: SheetLine, columnCount: number): SheetRow[] {
+function layoutLine({ content, isChorus }: SheetLine, columnCount: number): PlainRow[] {
   switch (content.kind) {
     case "blank":
       return [{ kind: "blank", isChorus }];
@@ -75,4 +88,10 @@ function layoutLine({ content, isChorus }: SheetLine, columnCount: number): Shee
         text,
       }));
   }
+}
+
+function addSegments(row: PlainPairRow): PairRow {
+  const { kind, isChorus, chords, lyrics, direction, isMonospace } = row;
+  const segments = splitSegments(chords, lyrics);
+  return { kind, isChorus, chords, lyrics, direction, isMonospace, segments };
 }

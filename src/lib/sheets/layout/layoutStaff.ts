@@ -12,7 +12,7 @@ import { separateChords } from "./alignChordLines";
 import { ChordQueue } from "./breaks";
 import { type AlignedLine, createPairRows } from "./pairRows";
 import { findSystemEnd, splitStaffLines, type StaffLine } from "./staffLines";
-import type { SheetRow } from "./types";
+import type { PlainRow } from "./types";
 import { wrapLine, wrapText } from "./wrapLine";
 
 interface System {
@@ -22,7 +22,7 @@ interface System {
 }
 
 /** Wraps a staff into systems that repeat the string names. Remarks beside it move below it. */
-export function layoutStaff(staff: TabStaff, columnCount: number, isChorus: boolean): SheetRow[] {
+export function layoutStaff(staff: TabStaff, columnCount: number, isChorus: boolean): PlainRow[] {
   const chords = separateChords(staff.chords);
   const lines = staff.caption === "" ? staff.strings : [...staff.strings, staff.caption];
   const width = Math.max(getEndColumn(chords.at(-1)), ...lines.map(measureText));
@@ -35,7 +35,7 @@ export function layoutStaff(staff: TabStaff, columnCount: number, isChorus: bool
   );
   return [
     ...systems.flatMap((system) => createSystemRows(system, columnCount, isChorus)),
-    ...remarks.map((text): SheetRow => ({ kind: "comment", isChorus, text })),
+    ...remarks.map((text): PlainRow => ({ kind: "comment", isChorus, text })),
   ];
 }
 
@@ -65,7 +65,7 @@ function splitSystems(
   return systems;
 }
 
-function createSystemRows(system: System, columnCount: number, isChorus: boolean): SheetRow[] {
+function createSystemRows(system: System, columnCount: number, isChorus: boolean): PlainRow[] {
   const chords = system.chords.filter((chord) => getEndColumn(chord) <= columnCount);
   const overflow = wrapTokens(system.chords.slice(chords.length), columnCount);
   const captionLines = wrapTokens(system.captionWords, columnCount).map((row) =>

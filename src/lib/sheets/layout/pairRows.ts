@@ -1,7 +1,6 @@
-import { splitSegments } from "@/lib/sheets/splitSegments";
 import type { PositionedChord } from "@/lib/sheets/types";
 
-import type { PairRow } from "./types";
+import type { PlainPairRow } from "./types";
 
 /** Chords at their columns above a line of text. */
 export interface AlignedLine {
@@ -15,7 +14,7 @@ const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const LETTER_PATTERN = /\p{L}/u;
 
 /** Makes the rows of one wrapped line. They share the direction of the line's first letter. */
-export function createPairRows(parts: AlignedLine[], isChorus: boolean): PairRow[] {
+export function createPairRows(parts: AlignedLine[], isChorus: boolean): PlainPairRow[] {
   const isMonospace = !parts.some(({ lyrics }) => FALLBACK_GLYPH_PATTERN.test(lyrics));
   const direction = isMonospace ? "ltr" : getDirection(parts);
   return parts.map(({ chords, lyrics }) => ({
@@ -23,13 +22,12 @@ export function createPairRows(parts: AlignedLine[], isChorus: boolean): PairRow
     isChorus,
     chords,
     lyrics,
-    segments: splitSegments(chords, lyrics),
     direction,
     isMonospace,
   }));
 }
 
-function getDirection(parts: AlignedLine[]): PairRow["direction"] {
+function getDirection(parts: AlignedLine[]): PlainPairRow["direction"] {
   const firstLetter = LETTER_PATTERN.exec(parts.map(({ lyrics }) => lyrics).join(""))?.[0] ?? "";
   return RIGHT_TO_LEFT_PATTERN.test(firstLetter) ? "rtl" : "ltr";
 }

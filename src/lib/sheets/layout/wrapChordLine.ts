@@ -8,8 +8,8 @@ import { wrapLine } from "./wrapLine";
 
 /** Wraps a line without lyrics at its bar lines, and between chords where a measure is too wide. */
 export function wrapChordLine(chords: PositionedChord[], columnCount: number): AlignedLine[] {
-  const fitsOneRow = getEndColumn(chords.at(-1)) <= columnCount;
-  const rows = fitsOneRow ? [chords] : wrapAtBars(chords, columnCount);
+  if (getEndColumn(chords.at(-1)) <= columnCount) return [{ chords, lyrics: "" }];
+  const rows = wrapAtBars(chords, columnCount);
   return rows.flatMap((row) => wrapLine({ chords: row, lyrics: "" }, columnCount));
 }
 

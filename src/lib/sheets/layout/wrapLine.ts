@@ -1,7 +1,7 @@
 import {
   type Cells,
   getEndColumn,
-  measureText,
+  measureChord,
   shiftColumns,
   sliceCells,
   splitCells,
@@ -15,15 +15,18 @@ const CLOSING_PUNCTUATION_PATTERN = /[、。，！？」』）ー]/;
 /** Neither of a line's last two rows should be shorter than this share of the width. */
 const MIN_ROW_SHARE = 0.3;
 
-/** Wraps a line between words. Each chord stays above its text, and continuation rows are indented. */
+/**
+ * Wraps a line between words. Each chord stays above its text, and continuation rows are indented.
+ */
 export function wrapLine(line: AlignedLine, columnCount: number): AlignedLine[] {
+  if (columnCount === Infinity) return [line];
   const cells = splitCells(line.lyrics);
   const width = Math.max(cells.length, getEndColumn(line.chords.at(-1)));
   if (width <= columnCount) return [line];
 
   const chords = splitWideChords(line.chords, columnCount);
   const canIndent = chords.every(
-    ({ text }) => measureText(text) + CONTINUATION_INDENT <= columnCount,
+    (chord) => measureChord(chord) + CONTINUATION_INDENT <= columnCount,
   );
   const queue = new ChordQueue(chords);
   const rows: AlignedLine[] = [];

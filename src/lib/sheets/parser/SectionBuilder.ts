@@ -15,7 +15,9 @@ interface Chorus {
   label: string;
   contents: LineContent[];
   characterCount: number;
-  /** A `{start_of_chorus}` block ends at its directive; a chorus under a heading, at a blank line. */
+  /**
+   * A `{start_of_chorus}` block ends at its directive; a chorus under a heading, at a blank line.
+   */
   isBlock: boolean;
 }
 
@@ -25,7 +27,9 @@ export class SectionBuilder {
   private readonly chorusesByLabel = new Map<string, Chorus>();
   private openChorus: Chorus | null = null;
   private lastChorus: Chorus | null = null;
-  /** The heading of an unlabelled block, shown unless the block starts with a heading of its own. */
+  /**
+   * The heading of an unlabelled block, shown unless the block starts with a heading of its own.
+   */
   private defaultLabel: string | undefined;
   private recalledCharacterCount = 0;
 

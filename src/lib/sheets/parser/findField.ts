@@ -5,7 +5,9 @@ import type { Directive } from "./types";
 
 export type FieldName = keyof SheetMetadata;
 
-/** Finds the first directive with a usable value for a field. A subtitle stands in for the artist. */
+/**
+ * Finds the first directive with a usable value for a field. A subtitle stands in for the artist.
+ */
 export function findField(directives: Directive[], name: FieldName): Directive | undefined {
   const field = findDirective(directives, name);
   return name === "artist" ? (field ?? findDirective(directives, "subtitle")) : field;

@@ -1,17 +1,21 @@
 import { measureText } from "@/lib/sheets/columns";
 
 const TAB_STOP_COLUMNS = 8;
-const NON_ASCII_PATTERN = /[^ -~\n]/;
+/** Anything but ASCII, composed Latin and Cyrillic letters, dashes and quotes. */
+const UNNORMALIZED_PATTERN = /[^ -~\n\u00b0-\u02ff\u0400-\u0481\u2010-\u2027]/;
 const LINE_BREAK_PATTERN = /\r\r?\n|[\r\v\f\u0085\u2028\u2029]/g;
 const SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u205f]/g;
 const IDEOGRAPHIC_SPACE_PATTERN = /\u3000/g;
-const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]|[^\P{Cc}\n\t]/gu;
+const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+/** A control character, with the terminal color code that it may start. */
+const CONTROL_PATTERN = /[^\P{Cc}\n\t](?:\[[\d;]{1,12}m)?/gu;
 const TAB_MARKUP_PATTERN = /\[\/?tab\]/g;
 const CHORD_MARKUP_PATTERN = /\[\/?ch\]/g;
 
 /** Splits a body into lines without invisible characters, tabs, or trailing and special spaces. */
 export function normalizeLines(body: string): string[] {
-  const text = NON_ASCII_PATTERN.test(body) ? normalizeCharacters(body) : body;
+  const unixText = body.replace(LINE_BREAK_PATTERN, "\n");
+  const text = UNNORMALIZED_PATTERN.test(unixText) ? normalizeCharacters(unixText) : unixText;
   const lines = text.replace(TAB_MARKUP_PATTERN, "").split("\n");
   return lines.map((line) => expandTabs(line.trimEnd()));
 }
@@ -22,10 +26,10 @@ export function stripChordMarkup(line: string): string {
 
 function normalizeCharacters(text: string): string {
   return text
-    .replace(LINE_BREAK_PATTERN, "\n")
     .replace(SPACE_PATTERN, " ")
     .replace(IDEOGRAPHIC_SPACE_PATTERN, "  ")
     .replace(INVISIBLE_PATTERN, "")
+    .replace(CONTROL_PATTERN, "")
     .normalize("NFC");
 }
 

@@ -1,5 +1,5 @@
 import { isMarker } from "@/lib/sheets/chordTokens";
-import { measureText, positionWords } from "@/lib/sheets/columns";
+import { measureChord, measureText, positionWords } from "@/lib/sheets/columns";
 import type { LineContent, PositionedChord, Segment, SheetChord } from "@/lib/sheets/types";
 
 import type { ChordTable } from "./ChordTable";
@@ -15,18 +15,21 @@ export function splitAtBrackets(writtenLine: string, table: ChordTable): Segment
   let chord: SheetChord | null = null;
   let textStart = 0;
   let openIndex = line.indexOf("[");
+  let closeIndex = line.indexOf("]", openIndex);
 
-  while (openIndex >= 0) {
-    const closeIndex = line.indexOf("]", openIndex);
-    if (closeIndex < 0) break;
-    const innermostOpenIndex = line.lastIndexOf("[", closeIndex);
-    for (const next of readBracket(line.slice(innermostOpenIndex + 1, closeIndex), table)) {
-      const text = line.slice(textStart, innermostOpenIndex);
-      if (chord || text !== "") segments.push({ chord, text });
-      chord = next;
-      textStart = closeIndex + 1;
+  while (openIndex >= 0 && closeIndex >= 0) {
+    const nextOpenIndex = line.indexOf("[", openIndex + 1);
+    const isInnermost = nextOpenIndex < 0 || nextOpenIndex > closeIndex;
+    if (isInnermost) {
+      for (const next of readBracket(line.slice(openIndex + 1, closeIndex), table)) {
+        const text = line.slice(textStart, openIndex);
+        if (chord || text !== "") segments.push({ chord, text });
+        chord = next;
+        textStart = closeIndex + 1;
+      }
+      closeIndex = line.indexOf("]", nextOpenIndex);
     }
-    openIndex = line.indexOf("[", closeIndex);
+    openIndex = nextOpenIndex;
   }
 
   segments.push({ chord, text: line.slice(textStart) });
@@ -76,7 +79,7 @@ export function flattenSegments(segments: Segment[]): PositionedChord[] {
   for (const { chord, text } of segments) {
     if (chord) {
       tokens.push({ text: chord.text, symbol: chord.symbol, column });
-      column += measureText(chord.text) + (/^[),]/.test(text) ? 0 : 1);
+      column += measureChord(chord) + (/^[),:]/.test(text) ? 0 : 1);
     }
     for (const word of positionWords(text, column)) tokens.push(word);
     column += measureText(text);

@@ -1,5 +1,5 @@
 import { hasLowercaseRoot, isMarker, isNoChord } from "@/lib/sheets/chordTokens";
-import { measureText } from "@/lib/sheets/columns";
+import { measureChord } from "@/lib/sheets/columns";
 import type { PositionedChord, SheetChord } from "@/lib/sheets/types";
 
 import type { ChordTable } from "./ChordTable";
@@ -30,9 +30,12 @@ export function readChordLine(line: string, table: ChordTable): PositionedChord[
   const maskedLine = maskRemarks(line, table);
   const tokens: PositionedChord[] = [];
   let wordCount = 0;
+  let nextIndex = 0;
   let column = 0;
 
-  for (const { 0: text, index } of line.matchAll(TOKEN_PATTERN)) {
+  for (const text of line.match(TOKEN_PATTERN) ?? []) {
+    const index = nextIndex;
+    nextIndex += text.length;
     if (text.startsWith(" ")) {
       column += text.length;
       continue;
@@ -45,7 +48,7 @@ export function readChordLine(line: string, table: ChordTable): PositionedChord[
 
     for (const part of parts ?? [{ text, symbol: null }]) {
       tokens.push({ text: part.text, symbol: part.symbol, column });
-      column += measureText(part.text);
+      column += measureChord(part);
     }
     const isMostlyWords = wordCount > tokens.length / 2 + 1;
     if (isMostlyWords) return null;
@@ -56,13 +59,17 @@ export function readChordLine(line: string, table: ChordTable): PositionedChord[
 
 /** Replaces words in parentheses, such as `(let ring)`, with as many spaces. */
 function maskRemarks(line: string, table: ChordTable): string {
+  if (!line.includes("(")) return line;
   return line.replace(PARENTHESES_PATTERN, (text) => {
     const hasWords = text.split(/ +/).some((word) => !readJoinedChords(word, table));
     return hasWords ? " ".repeat(text.length) : text;
   });
 }
 
-/** Whether a line gives a fingering (`G 320003`) or a tuning, where note names are not to be played. */
+/**
+ * Whether a line gives a fingering (`G 320003`) or a tuning, where note names are not to be
+ * played.
+ */
 export function isChordLegend(line: string): boolean {
   return FINGERING_PATTERN.test(line) || TUNING_PATTERN.test(line);
 }

@@ -5,7 +5,10 @@ import type { Directive } from "./types";
 const NAME_PATTERN = /^(\+?[a-z][\w.]*)(?:-[\w!-]+)?(?: *(:)| |$)/i;
 const BRACED_TEXT_PATTERN = /\{[^{}]*\}/g;
 const SEPARATE_BRACES_PATTERN = /^[^{}]*\}[^{]*\{/;
+const REFERENCE_PATTERN = /%\{([\w.]{1,40})(?:\|(?:[^{}]|\{\w{0,40}\}){0,100})?\}/g;
 const LABEL_ATTRIBUTE_PATTERN = /\blabel=(?:"([^"]*)"|'([^']*)')/;
+/** Values may refer to each other, so an unbounded length could grow exponentially. */
+const MAX_REFERENCED_LENGTH = 60;
 
 export function createDirective(name: string, value: string): Directive {
   return { kind: "directive", name, value, source: `{${name}: ${value}}` };
@@ -17,10 +20,12 @@ export function unwrapBraces(line: string): string | null {
   const text = line.trimStart();
   if (!text.startsWith("{")) return null;
   const content = text.slice(1, -1);
-  return SEPARATE_BRACES_PATTERN.test(content) ? null : content.trim();
+  return content.includes("}") && SEPARATE_BRACES_PATTERN.test(content) ? null : content.trim();
 }
 
-/** Reads `{name: value}` or `{name value}`. Returns null for other text, also if it is in braces. */
+/**
+ * Reads `{name: value}` or `{name value}`. Returns null for other text, also if it is in braces.
+ */
 export function readDirective(line: string): Directive | null {
   const content = unwrapBraces(line);
   if (content === null) return null;
@@ -52,8 +57,22 @@ export function getSectionLabel({ value }: Directive): string {
   return match?.[1] ?? match?.[2] ?? "";
 }
 
+/**
+ * Replaces `%{name}` with that directive's value. The key becomes a chord, so that it transposes.
+ */
+export function expandReferences(line: string, directiveValues: Map<string, string>): string {
+  if (!line.includes("%{")) return line;
+  return line.replace(REFERENCE_PATTERN, (_reference, name: string) => {
+    const value = directiveValues.get(name) ?? "";
+    if (value.length > MAX_REFERENCED_LENGTH) return "";
+    return name === "key" && value !== "" ? `[${value}]` : value;
+  });
+}
+
 /** Moves each directive that shares a line with other text to a line of its own. */
 export function splitInlineDirectives(line: string): string[] {
+  if (unwrapBraces(line) !== null) return [line];
+
   const parts: string[] = [];
   let textStart = 0;
   for (const match of line.matchAll(BRACED_TEXT_PATTERN)) {

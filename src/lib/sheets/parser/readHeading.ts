@@ -2,7 +2,7 @@ import { isMarker, isRepeatCount, readChordToken } from "@/lib/sheets/chordToken
 
 import { isSectionName } from "./sectionNames";
 
-const BRACKETED_LINE_PATTERN = /^\[([^[\]*][^[\]]*)\]:?$/;
+const BRACKETED_LINE_PATTERN = /^\[([^[\]*][^[\]]*)\]$/;
 const LABEL_PATTERN = /^(?:\[([^[\]]{3,40})\]:?|\(([^()]{3,40})\):?|([^:[(]{3,40}):)/;
 
 export interface Heading {
@@ -17,7 +17,7 @@ export function readHeading(line: string): Heading | null {
   const bareText = text.endsWith(":") ? text.slice(0, -1).trimEnd() : text;
   if (isSectionName(bareText)) return { text: bareText, remainder: "" };
 
-  const bracketedText = BRACKETED_LINE_PATTERN.exec(text)?.[1]?.trim();
+  const bracketedText = BRACKETED_LINE_PATTERN.exec(bareText)?.[1]?.trim();
   if (bracketedText && isLabel(bracketedText)) return { text: bracketedText, remainder: "" };
 
   const match = LABEL_PATTERN.exec(text);

@@ -22,8 +22,10 @@ export interface LineContext {
   table: ChordTable;
   hasDirectives: boolean;
   isInTabBlock: boolean;
-  /** The names of the directives read so far. */
-  directiveNames: Set<string>;
+  /** True until the first line with chords. */
+  isInHeader: boolean;
+  /** The values of the directives read so far, by name. */
+  directiveValues: Map<string, string>;
 }
 
 const DASH_JOINED_CHORDS_PATTERN = /^[^|]*-[A-G]/;
@@ -39,10 +41,7 @@ export function readLine(line: string, context: LineContext): ClassifiedLine[] {
 
   const text = unwrapBraces(line) ?? line;
   if (text === "" || isDivider(text)) return [{ kind: "blank" }];
-  return (
-    readNewMetadata(text, context) ??
-    readHeadingLine(text, context.table) ?? [readMusicLine(text, context.table)]
-  );
+  return readNewMetadata(text, context) ?? readContentLine(text, context.table);
 }
 
 /** `#1 on the list` is a lyric, and so is `#word` outside ChordPro files. */
@@ -69,13 +68,26 @@ function expandDirective(directive: Directive, context: LineContext): Classified
   return [{ kind: name === "highlight" ? "heading" : "comment", text: value }];
 }
 
-/** Only the first value of a field is metadata. A later `Capo 4` is an instruction to display. */
-function readNewMetadata(line: string, { directiveNames }: LineContext): Statement[] | null {
+function readNewMetadata(line: string, context: LineContext): ClassifiedLine[] | null {
   const statements = readPlainMetadata(line);
-  const isRepeated = statements?.some(
-    (statement) => statement.kind === "directive" && directiveNames.has(statement.name),
-  );
-  return isRepeated ? null : statements;
+  if (!statements) return null;
+  const directives = statements.filter((statement) => statement.kind === "directive");
+  if (!directives.every((directive) => isOpenField(directive, context))) return null;
+  if (directives.length === statements.length) return directives;
+
+  // The rest of the line may be music, as in `Intro: G D (capo 2)`.
+  const rest = readContentLine(line, context.table);
+  return rest[0]?.kind === "plainText" ? statements : [...directives, ...rest];
+}
+
+/** A second `Capo 4` is an instruction to display, and a `Song: ...` among chords is a lyric. */
+function isOpenField({ name }: Directive, { directiveValues, isInHeader }: LineContext): boolean {
+  if (directiveValues.has(name)) return false;
+  return isInHeader || name === "key" || name === "capo";
+}
+
+function readContentLine(line: string, table: ChordTable): ClassifiedLine[] {
+  return readHeadingLine(line, table) ?? [readMusicLine(line, table)];
 }
 
 function readHeadingLine(line: string, table: ChordTable): ClassifiedLine[] | null {

@@ -8,8 +8,10 @@ const MAX_CAPO_FRET = ROMAN_FRETS.length;
 const MAX_SETUP_LINE_LENGTH = 100;
 
 const KEYWORD_PATTERN = /:|capo|key/i;
-const TITLE_PATTERN = /^(?:title|song) ?:(.+)$/i;
-const ARTIST_PATTERN = /^(?:artist|author\/artist|band) ?:(.+)$/i;
+/** A value with a bracketed chord is a lyric. */
+const NAME_VALUE = " ?:(?!.*\\[[A-H][^\\]]{0,5}\\])(.+)$";
+const TITLE_PATTERN = new RegExp(`^(?:title|song)${NAME_VALUE}`, "i");
+const ARTIST_PATTERN = new RegExp(`^(?:author/)?artist${NAME_VALUE}`, "i");
 const FIELD_START = "(?:^[*([]*|[,;|·(-] ?| {2})";
 const FIELD_END = "(?=$| ?[,.;|·*()\\]]| {2}| capo| fret)";
 const KEY_LABEL = "(?:key|tom|tono|tonart)(?: ?[:=-] *| of | )";

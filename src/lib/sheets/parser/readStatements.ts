@@ -5,10 +5,12 @@ import type { PositionedChord } from "@/lib/sheets/types";
 
 import { ChordTable } from "./ChordTable";
 import { normalizeLines } from "./normalizeLines";
-import { splitInlineDirectives, unwrapBraces } from "./readDirective";
+import { expandReferences, splitInlineDirectives } from "./readDirective";
 import { type LineContext, type ClassifiedLine, readLine } from "./readLine";
 import { isDivider, readStaves } from "./readStaves";
 import type { Statement } from "./types";
+
+const KINDS_WITH_CHORDS = new Set(["lyrics", "chords", "plainChords"]);
 
 /** Reads a body into statements, joining each chord line to the lyrics or the staff below it. */
 export function readStatements(body: string): Statement[] {
@@ -24,25 +26,30 @@ function classifyLines(lines: string[]): ClassifiedLine[] {
     table: new ChordTable(),
     hasDirectives: lines.some((line) => line.startsWith("{")),
     isInTabBlock: false,
-    directiveNames: new Set(),
+    isInHeader: true,
+    directiveValues: new Map(),
   };
   const classified: ClassifiedLine[] = [];
-
-  function classifyLine(line: string): void {
-    for (const result of readLine(line, context)) {
-      classified.push(result);
-      if (result.kind !== "directive") continue;
-      context.directiveNames.add(result.name);
-      if (result.name.endsWith("_of_tab")) context.isInTabBlock = result.name === "start_of_tab";
+  for (const line of lines) {
+    const parts = line.includes("{")
+      ? splitInlineDirectives(expandReferences(line, context.directiveValues))
+      : [line];
+    for (const part of parts) {
+      for (const result of readLine(part, context)) {
+        classified.push(result);
+        updateContext(context, result);
+      }
     }
   }
-
-  for (const line of lines) {
-    const hasInlineBraces = line.includes("{") && unwrapBraces(line) === null;
-    if (hasInlineBraces) splitInlineDirectives(line).forEach(classifyLine);
-    else classifyLine(line);
-  }
   return classified;
+}
+
+function updateContext(context: LineContext, line: ClassifiedLine): void {
+  if (KINDS_WITH_CHORDS.has(line.kind)) context.isInHeader = false;
+  if (line.kind !== "directive") return;
+  context.directiveValues.set(line.name, line.value);
+  if (line.name === "start_of_tab") context.isInTabBlock = true;
+  if (line.name === "end_of_tab") context.isInTabBlock = false;
 }
 
 /** Appends the statement that starts at `index`, and returns the number of lines that it spans. */

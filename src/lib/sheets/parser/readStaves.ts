@@ -6,6 +6,7 @@ const STAFF_CHARACTER = "[-–—─\\d|hpbrsvxXto/\\\\~^*().<>=+]";
 const STAFF_LINE_PATTERN = new RegExp(
   `^ *(?:${STRING_NAME} {0,3})?[|:[]{0,3}${STAFF_CHARACTER}{5}`,
 );
+const TYPICAL_STRING_PATTERN = /^[A-Ha-h]\|-/;
 const NAMED_STRING_PATTERN = new RegExp(`^ *${STRING_NAME} {0,3}[|:]`);
 const STRING_LABEL_PATTERN = new RegExp(`^ {0,2}${STRING_NAME}? {0,3}[|:]?\\|?`);
 const DASHES_PATTERN = /[-–—─]{2}|\|[-–—─]|\d[-–—─]\|/;
@@ -17,6 +18,7 @@ const MAX_STAFF_LINE_COUNT = 12;
 
 /** Whether a line is one string of a staff. Inside `{start_of_tab}` its name and a bar suffice. */
 export function isStaffLine(line: string, isInTabBlock: boolean): boolean {
+  if (TYPICAL_STRING_PATTERN.test(line)) return true;
   if (isInTabBlock && NAMED_STRING_PATTERN.test(line)) return true;
   return STAFF_LINE_PATTERN.test(line) && DASHES_PATTERN.test(line);
 }
@@ -31,7 +33,10 @@ export function getStringLabel(line: string): string {
   return STRING_LABEL_PATTERN.exec(line)?.[0] ?? "";
 }
 
-/** Groups consecutive staff lines into staves, with `chords` above the first and `caption` below the last. */
+/**
+ * Groups consecutive staff lines into staves, with `chords` above the first and `caption` below
+ * the last.
+ */
 export function readStaves(
   lines: string[],
   chords: PositionedChord[],

@@ -2,7 +2,9 @@ import type { LineContent } from "@/lib/sheets/types";
 
 export interface Directive {
   kind: "directive";
-  /** The lowercase long name without an instrument selector: `{SOC-guitar}` is `start_of_chorus`. */
+  /**
+   * The lowercase long name without an instrument selector: `{SOC-guitar}` is `start_of_chorus`.
+   */
   name: string;
   value: string;
   /** The directive as ChordPro text. */

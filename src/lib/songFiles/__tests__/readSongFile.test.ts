@@ -31,6 +31,11 @@ test.each([
   expect(readSongs(body)).toMatchObject([{ title: "song", body }]);
 });
 
+test("a lyric that looks like a field stays in the body", () => {
+  const body = "[G]slate roofs\nArtist: paint them grey";
+  expect(readSongs(body)).toMatchObject([{ artist: null, body }]);
+});
+
 test("the capo and other directives stay in the body", () => {
   expect(readSongs("{t: Weir}\nKey: G, Capo 2\n{tempo: 90}\n[G]slate")[0].body).toBe(
     "{capo: 2}\n{tempo: 90}\n[G]slate",

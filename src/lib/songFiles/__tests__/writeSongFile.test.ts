@@ -45,6 +45,7 @@ test.each([
     },
   ],
   ["braces in its title", { title: "Weir {live}: part } two {" }],
+  ["a single accent", { artist: "Zoë", body: "[G]and the rain in the evening is on the hill" }],
   ["an empty body", { body: "" }],
 ])("a song with %s reads back unchanged", (_name, fields) => {
   expect(exportAndImport(createSong(fields))).toEqual([createSong(fields)]);
