@@ -9,7 +9,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ToastProvider } from "@/components/ui";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { AppErrorBoundary } from "@/providers/AppErrorBoundary";
-import { DatabaseProvider } from "@/providers/DatabaseProvider";
+import { SessionProvider } from "@/providers/SessionProvider";
 import { ServicesProvider } from "@/providers/ServicesProvider";
 import { SettingsProvider } from "@/providers/SettingsProvider";
 import { ThemeProvider } from "@/providers/ThemeProvider";
@@ -34,9 +34,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
               <ThemeProvider>
                 <AppErrorBoundary>
                   <ToastProvider>
-                    <DatabaseProvider>
+                    <SessionProvider>
                       <RootNavigator />
-                    </DatabaseProvider>
+                    </SessionProvider>
                   </ToastProvider>
                 </AppErrorBoundary>
               </ThemeProvider>
