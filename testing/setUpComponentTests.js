@@ -2,8 +2,25 @@
 import "react-native-gesture-handler/jestSetup";
 
 jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
-jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
-jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// A signed-in app would otherwise open a real socket.
+jest.mock("socket.io-client", () => ({ io: () => ({ on() {}, disconnect() {} }) }));
+
+// Loads the decoder as on a phone. Seeing Node's Buffer, it would take Expo's TextDecoder for Node's.
+jest.mock("@exodus/bytes/encoding.js", () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const decoder = jest.requireActual("@exodus/bytes/encoding.js");
+  globalThis.Buffer = nodeBuffer;
+  return decoder;
+});
 
 // The working half of @shopify/flash-list/jestSetup, whose other half names a missing export.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({

@@ -5,7 +5,7 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 /** CHROMIUM_PATH, else the first Chromium on PATH. Undefined leaves Playwright to use its own. */
 export function findChromium(): string | undefined {
-  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );

@@ -15,9 +15,12 @@ import type { RecordType } from "@/storage/schema";
 import { useReportSaveError } from "./useReportSaveError";
 import { useRequiredContext } from "./useRequiredContext";
 
+/** "any" also covers a write that changes no record, such as a sync that only moves its cursor. */
+type QueryDependencies = readonly RecordType[] | "any";
+
 declare module "@tanstack/react-query" {
   interface Register {
-    queryMeta: { recordTypes: readonly RecordType[] };
+    queryMeta: { recordTypes: QueryDependencies };
   }
 }
 
@@ -32,7 +35,7 @@ interface DatabaseQueryOptions<Result> extends Pick<
   "queryKey" | "enabled" | "placeholderData" | "gcTime"
 > {
   /** The query runs again whenever a record of one of these types changes. */
-  recordTypes: readonly RecordType[];
+  recordTypes: QueryDependencies;
   read: (database: Database) => Promise<Result>;
 }
 
@@ -69,13 +72,16 @@ export function useDatabaseMutation<Input = void, Result = void>(
   });
 }
 
+function isAffected(dependencies: QueryDependencies, change: DatabaseChange): boolean {
+  return dependencies === "any" || change.recordTypes.some((type) => dependencies.includes(type));
+}
+
 export async function refreshAffectedQueries(
   queryClient: QueryClient,
   change: DatabaseChange,
 ): Promise<void> {
   const filters: QueryFilters = {
-    predicate: (query) =>
-      change.recordTypes.some((recordType) => query.meta?.recordTypes.includes(recordType)),
+    predicate: (query) => isAffected(query.meta?.recordTypes ?? [], change),
   };
   // Invalidation alone would let a first read that began before the change stand as fresh.
   await queryClient.cancelQueries(filters);

@@ -10,11 +10,17 @@ import { DatabaseContext, refreshAffectedQueries } from "@/hooks/useDatabase";
 import { useServices } from "@/hooks/useServices";
 import { openAccountSession, type AccountSession } from "@/sync";
 
-function OpenSessionProvider({ session, children }: PropsWithChildren<{ session: AccountSession }>): ReactElement {
+function OpenSessionProvider({
+  session,
+  children,
+}: PropsWithChildren<{ session: AccountSession }>): ReactElement {
   const queryClient = useQueryClient();
   const database = useStore(session.accountStore, (account) => account.database);
 
-  useEffect(() => database.subscribe((change) => refreshAffectedQueries(queryClient, change)), [database, queryClient]);
+  useEffect(
+    () => database.subscribe((change) => refreshAffectedQueries(queryClient, change)),
+    [database, queryClient],
+  );
 
   useEffect(() => {
     return onlineManager.subscribe((isOnline) => {
@@ -42,7 +48,11 @@ function OpenSessionProvider({ session, children }: PropsWithChildren<{ session:
 export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
   // The query cache keeps the one session for as long as the app runs.
-  const { data: session, isError, refetch } = useQuery({
+  const {
+    data: session,
+    isError,
+    refetch,
+  } = useQuery({
     queryKey: ["accountSession"],
     queryFn: () => openAccountSession(services, services.api),
     staleTime: "static",

@@ -22,6 +22,7 @@ export const COMPACT_HIT_SLOP = (MIN_TOUCH_TARGET - CONTROL_HEIGHTS.compact) / 2
 /** On a tablet or in landscape, content is centered at these widths. */
 export const MAX_PAGE_WIDTH = 760;
 export const MAX_BOTTOM_SHEET_WIDTH = 520;
+export const MAX_FORM_WIDTH = 420;
 export const MAX_MESSAGE_WIDTH = 300;
 
 export const PRESSED_OPACITY = 0.6;

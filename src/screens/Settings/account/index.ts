@@ -1,0 +1,2 @@
+export { AccountActionsSection } from "./AccountActionsSection";
+export { AccountSection } from "./AccountSection";

@@ -1,0 +1,47 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { formatAccountError } from "@/components/formatAccountError";
+import { Button, useShowToast } from "@/components/ui";
+import { useAccountSession } from "@/hooks/useAccount";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+
+const RESEND_DELAY_SECONDS = 30;
+const SECOND_MS = 1000;
+
+interface ResendButtonProps {
+  email: string;
+  onResent: () => void;
+}
+
+export function ResendButton({ email, onResent }: ResendButtonProps): ReactElement {
+  const { t } = useTranslation("account");
+  const session = useAccountSession();
+  const showToast = useShowToast();
+  // Counted by the clock, because timers pause while the user is in the mail app.
+  const time = useCurrentTime(SECOND_MS);
+  const [sentAt, setSentAt] = useState(time);
+  const seconds = RESEND_DELAY_SECONDS - Math.round((time - sentAt) / SECOND_MS);
+
+  const request = useMutation({
+    mutationFn: () => session.requestCode(email),
+    onSuccess() {
+      setSentAt(time);
+      showToast({ message: t("code.resent") });
+      onResent();
+    },
+    onError: (error) => showToast({ message: formatAccountError(error, { isGuest: true }) }),
+  });
+
+  return (
+    <Button
+      variant="plain"
+      size="regular"
+      label={seconds > 0 ? t("code.resendCountdown", { seconds }) : t("code.resend")}
+      isDisabled={seconds > 0}
+      isBusy={request.isPending}
+      onPress={request.mutate}
+    />
+  );
+}
