@@ -1,6 +1,7 @@
 import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
 
-import { listUserSongs, type UserSongSummary } from "@/storage/userSongs";
+import type { Song } from "@/lib/songs";
+import { getUserSong, listUserSongs, type UserSongSummary } from "@/storage/userSongs";
 
 import { useDatabaseQuery } from "./useDatabase";
 
@@ -10,5 +11,15 @@ export function useUserSongs(filterText: string): UseQueryResult<UserSongSummary
     recordTypes: ["userSongs"],
     read: (database) => listUserSongs(database, filterText),
     placeholderData: keepPreviousData,
+  });
+}
+
+/** Not cached after unmounting, so that an edit never starts from an outdated version. */
+export function useUserSong(id: string): UseQueryResult<Song | null> {
+  return useDatabaseQuery({
+    queryKey: ["userSong", id],
+    recordTypes: ["userSongs"],
+    read: (database) => getUserSong(database, id),
+    gcTime: 0,
   });
 }

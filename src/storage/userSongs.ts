@@ -1,10 +1,12 @@
 import { eq } from "drizzle-orm";
 
 import { buildSearchKeys, buildUserSongRef, type Song, type SongSummary } from "@/lib/songs";
+import { normalizeSongFields, type UserSongFields } from "@/lib/songs/validation";
 
 import type { Database } from "./database";
 import { deleteRecords, editRecords, matchLiveRecords, stampInsert, stampUpdate } from "./records";
-import { notes, songPrefs, userSongs, type RecordType } from "./schema";
+import { notes, songDrafts, songPrefs, userSongs, type RecordType } from "./schema";
+import type { SongDraft } from "./songDrafts";
 import { matchFilterText } from "./textFilter";
 import { updateUserSongReferences } from "./userSongReferences";
 
@@ -12,26 +14,12 @@ const SONG_AND_REFERENCE_TYPES: RecordType[] = ["userSongs", "favorites", "histo
 
 type UserSongRow = typeof userSongs.$inferSelect;
 
-/** What the user types. An absent artist or key is "". */
-export interface UserSongFields {
-  title: string;
-  artist: string;
-  key: string;
-  body: string;
-}
-
-export interface UserSongEdit {
-  id: string;
-  fields: UserSongFields;
-  /** The song's `updatedAt` when the edit began. */
-  songUpdatedAt: number;
-}
-
 export interface UserSongSummary extends SongSummary {
   id: string;
 }
 
-function buildPayload({ title, artist, key, body }: UserSongFields): Partial<UserSongRow> {
+function buildPayload(fields: UserSongFields): Partial<UserSongRow> {
+  const { title, artist, key, body } = normalizeSongFields(fields);
   return {
     title,
     artist: artist || null,
@@ -100,29 +88,34 @@ export function createUserSongs(database: Database, songs: UserSongFields[]): Pr
   });
 }
 
-/** Also brings back a song that another device deleted during the edit. */
+/**
+ * Stores the draft as the song's new version and deletes the draft. This also creates a new song,
+ * and restores one that another device deleted during the edit.
+ */
 export function updateUserSong(
   database: Database,
-  { id, fields, songUpdatedAt }: UserSongEdit,
+  { id, fields, songUpdatedAt }: SongDraft,
 ): Promise<void> {
   return editRecords(database, SONG_AND_REFERENCE_TYPES, async (edit) => {
     const [row] = await edit.orm.select().from(userSongs).where(eq(userSongs.id, id));
-    if (!row) {
-      throw new Error(`No user song has id ${id}`);
-    }
     // If a sync stored a version that the editor never showed, a null base makes the server keep it.
-    const baseUpdatedAt = row.updatedAt === songUpdatedAt ? row.baseUpdatedAt : null;
-    const createdAt = row.deleted ? edit.time : row.createdAt;
+    const baseUpdatedAt = row?.updatedAt === songUpdatedAt ? row.baseUpdatedAt : null;
+    const createdAt = row && !row.deleted ? row.createdAt : edit.time;
+    const columns = { ...buildPayload(fields), baseUpdatedAt, createdAt };
 
     await edit.orm
-      .update(userSongs)
-      .set({ ...buildPayload(fields), baseUpdatedAt, createdAt, ...stampUpdate(edit, userSongs) })
-      .where(eq(userSongs.id, id));
+      .insert(userSongs)
+      .values({ ...columns, id, ...stampInsert(edit) })
+      .onConflictDoUpdate({
+        target: userSongs.id,
+        set: { ...columns, ...stampUpdate(edit, userSongs) },
+      });
+    await edit.orm.delete(songDrafts).where(eq(songDrafts.id, id));
     await updateUserSongReferences(edit);
   });
 }
 
-/** Deletes the song with its favorite, history entries, note and prefs. */
+/** Deletes the song with its favorite, history entries, note, prefs and draft. */
 export function deleteUserSong(database: Database, id: string): Promise<void> {
   const songRef = buildUserSongRef(id);
   return editRecords(
@@ -132,6 +125,7 @@ export function deleteUserSong(database: Database, id: string): Promise<void> {
       await deleteRecords(edit, userSongs, eq(userSongs.id, id));
       await deleteRecords(edit, notes, eq(notes.songRef, songRef));
       await deleteRecords(edit, songPrefs, eq(songPrefs.songRef, songRef));
+      await edit.orm.delete(songDrafts).where(eq(songDrafts.id, id));
       await updateUserSongReferences(edit);
     },
   );

@@ -1,5 +1,5 @@
 /** The rules for typed text. The server accepts every value that passes them. */
-import { string, type Schema } from "yup";
+import { string, type StringSchema } from "yup";
 
 import {
   MAX_ARTIST_LENGTH,
@@ -27,30 +27,29 @@ export type FieldError =
 
 export type SongFieldErrors = Partial<Record<SongFieldName, FieldError>>;
 
-const SONG_RULES: { fieldName: SongFieldName; schema: Schema; error: FieldError }[] = [
+interface FieldRule {
+  fieldName: SongFieldName;
+  schema: StringSchema;
+  error: FieldError;
+}
+
+function buildLengthRule(fieldName: SongFieldName, limit: number, schema = string()): FieldRule {
+  return { fieldName, schema: schema.max(limit), error: { reason: "tooLong", limit } };
+}
+
+const titleWithoutSuffixSchema = string().transform((title: string) =>
+  title.replace(CONFLICT_COPY_SUFFIX_PATTERN, ""),
+);
+const keySchema = string().test((key) => !key || parseKey(key) !== null);
+
+const LENGTH_RULES = [
+  buildLengthRule("title", MAX_TITLE_LENGTH, titleWithoutSuffixSchema),
+  buildLengthRule("artist", MAX_ARTIST_LENGTH),
+  buildLengthRule("body", MAX_BODY_LENGTH),
+];
+const CONTENT_RULES: FieldRule[] = [
   { fieldName: "title", schema: string().required(), error: { reason: "missingTitle" } },
-  {
-    fieldName: "title",
-    schema: string()
-      .transform((title: string) => title.replace(CONFLICT_COPY_SUFFIX_PATTERN, ""))
-      .max(MAX_TITLE_LENGTH),
-    error: { reason: "tooLong", limit: MAX_TITLE_LENGTH },
-  },
-  {
-    fieldName: "artist",
-    schema: string().max(MAX_ARTIST_LENGTH),
-    error: { reason: "tooLong", limit: MAX_ARTIST_LENGTH },
-  },
-  {
-    fieldName: "key",
-    schema: string().test((key) => !key || parseKey(key) !== null),
-    error: { reason: "unknownKey" },
-  },
-  {
-    fieldName: "body",
-    schema: string().max(MAX_BODY_LENGTH),
-    error: { reason: "tooLong", limit: MAX_BODY_LENGTH },
-  },
+  { fieldName: "key", schema: keySchema, error: { reason: "unknownKey" } },
 ];
 
 /** Removes NUL and unpaired surrogates, which the server cannot store and no font draws. */
@@ -68,12 +67,20 @@ export function normalizeSongFields(fields: UserSongFields): UserSongFields {
   };
 }
 
-export function validateSongFields(fields: UserSongFields): SongFieldErrors {
-  const normalizedFields = normalizeSongFields(fields);
-  const failedRules = SONG_RULES.filter(
-    ({ fieldName, schema }) => !schema.isValidSync(normalizedFields[fieldName]),
+function applyRules(rules: FieldRule[], fields: UserSongFields): SongFieldErrors {
+  const failedRules = rules.filter(
+    ({ fieldName, schema }) => !schema.isValidSync(fields[fieldName]),
   );
   return Object.fromEntries(failedRules.map(({ fieldName, error }) => [fieldName, error]));
+}
+
+/** The errors to show during typing, when a missing title or a partial key is not one yet. */
+export function validateSongLengths(fields: UserSongFields): SongFieldErrors {
+  return applyRules(LENGTH_RULES, fields);
+}
+
+export function validateSongFields(fields: UserSongFields): SongFieldErrors {
+  return applyRules([...LENGTH_RULES, ...CONTENT_RULES], normalizeSongFields(fields));
 }
 
 /** A sync merge joins several notes, so the limit rises to the next multiple that holds them. */

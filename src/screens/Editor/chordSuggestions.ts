@@ -1,0 +1,23 @@
+import { Key } from "tonal";
+
+import { MAX_BODY_LENGTH } from "@/lib/limits";
+import { arrangeSheet, listChordSymbols, parseSheet } from "@/lib/sheets";
+import { formatGermanSymbol } from "@/lib/sheets/notation";
+
+const DEFAULT_KEY = "C";
+const MAX_SUGGESTION_COUNT = 40;
+
+/** The major and minor triads of `key`, from its tonic up. */
+function listKeyChords(key: string): string[] {
+  const { triads } = key.endsWith("m") ? Key.minorKey(key.slice(0, -1)).natural : Key.majorKey(key);
+  return triads.filter((symbol) => !symbol.endsWith("dim"));
+}
+
+/** The song's chords, then the other chords of its key, in the notation that the song uses. */
+export function suggestChords(body: string, key: string): string[] {
+  const sheet = parseSheet(body.slice(0, MAX_BODY_LENGTH));
+  const { shapeKey } = arrangeSheet(sheet, { key, offset: 0, capo: null, supportsCapo: true });
+  const symbols = new Set([...listChordSymbols(sheet), ...listKeyChords(shapeKey ?? DEFAULT_KEY)]);
+  const suggestions = [...symbols].slice(0, MAX_SUGGESTION_COUNT);
+  return sheet.isGermanNotation ? suggestions.map(formatGermanSymbol) : suggestions;
+}

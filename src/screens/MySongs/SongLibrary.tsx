@@ -1,0 +1,98 @@
+import { useNavigation } from "@react-navigation/native";
+import FileInput from "lucide-react-native/icons/file-input";
+import PenLine from "lucide-react-native/icons/pen-line";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SongbookError } from "@/components/SongbookError";
+import { SongFilterField } from "@/components/SongFilterField";
+import { Button, Chip, EmptyState, SectionLabel, SkeletonRows, Text } from "@/components/ui";
+import { useSongDrafts } from "@/hooks/useSongDraft";
+import { useUserSongs } from "@/hooks/useUserSongs";
+import { PAGE_MARGIN, SPACING } from "@/themes";
+
+import { DraftList } from "./DraftList";
+import { SongList } from "./SongList";
+
+export function SongLibrary({ onPressImport }: { onPressImport: () => void }): ReactElement {
+  const { t } = useTranslation(["mySongs", "common"]);
+  const navigation = useNavigation();
+  const [filterText, setFilterText] = useState("");
+  const allSongsQuery = useUserSongs("");
+  const songsQuery = useUserSongs(filterText);
+  const draftsQuery = useSongDrafts();
+
+  function openEditor(): void {
+    navigation.navigate("Editor", {});
+  }
+
+  const failedQueries = [allSongsQuery, songsQuery, draftsQuery].filter((query) => query.isError);
+  if (failedQueries.length > 0) {
+    return <SongbookError onRetry={() => failedQueries.forEach((query) => query.refetch())} />;
+  }
+  if (!allSongsQuery.data || !songsQuery.data || !draftsQuery.data) {
+    return <SkeletonRows />;
+  }
+
+  const songCount = allSongsQuery.data.length;
+  const songs = songsQuery.data;
+  const drafts = draftsQuery.data;
+  if (songCount === 0 && drafts.length === 0) {
+    return (
+      <EmptyState icon={PenLine} title={t("empty.title")} message={t("empty.message")}>
+        <Button icon={Plus} label={t("newSong")} onPress={openEditor} />
+        <Button variant="plain" label={t("importFile")} onPress={onPressImport} />
+      </EmptyState>
+    );
+  }
+
+  const header = (
+    <>
+      {drafts.length > 0 && filterText === "" && <DraftList drafts={drafts} />}
+      <SectionLabel label={t("common:songCount", { count: songs.length })}>
+        <View style={styles.actions}>
+          <Chip
+            variant="outline"
+            icon={FileInput}
+            label={t("importShort")}
+            accessibilityLabel={t("importFile")}
+            onPress={onPressImport}
+          />
+          <Chip variant="accent" icon={Plus} label={t("newSong")} onPress={openEditor} />
+        </View>
+      </SectionLabel>
+      {songs.length === 0 && filterText !== "" && (
+        <View style={styles.noMatches}>
+          <Text color="labelSecondary" align="center" numberOfLines={3}>
+            {t("noMatches.message", { text: filterText })}
+          </Text>
+          <Button
+            variant="outline"
+            label={t("noMatches.action")}
+            onPress={() => setFilterText("")}
+          />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <SongFilterField
+        songCount={songCount}
+        value={filterText}
+        onChangeText={setFilterText}
+        style={styles.filter}
+      />
+      <SongList songs={songs} header={header} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.lg },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, maxWidth: "100%" },
+  noMatches: { alignItems: "center", gap: SPACING.lg, padding: SPACING.xxl },
+});
