@@ -28,6 +28,8 @@ export interface LineContext {
   directiveValues: Map<string, string>;
 }
 
+const CHORD_BEFORE_WORD_PATTERN = /\][A-Za-z]/;
+const OTHER_SYNTAX_PATTERN = /[:{(|]|--|^ *\[(?:[^A-H]|[^\]]{4})/;
 const DASH_JOINED_CHORDS_PATTERN = /^[^|]*-[A-G]/;
 
 /** Classifies one normalized line. A line such as `Intro: G D` gives more than one result. */
@@ -37,6 +39,7 @@ export function readLine(line: string, context: LineContext): ClassifiedLine[] {
 
   const directive = readDirective(line);
   if (directive) return expandDirective(directive, context);
+  if (isOnlyMusic(line)) return [readMusicLine(line, context.table)];
   if (isTabLine(line, context)) return [{ kind: "staffLine", text: line }];
 
   const text = unwrapBraces(line) ?? line;
@@ -48,6 +51,11 @@ export function readLine(line: string, context: LineContext): ClassifiedLine[] {
 function isSourceComment(line: string, { hasDirectives }: LineContext): boolean {
   if (!line.startsWith("#") || /^#\d/.test(line)) return false;
   return hasDirectives || !/^#\p{L}/u.test(line);
+}
+
+/** Recognizes the most common line, lyrics with bracketed chords, without trying every format. */
+function isOnlyMusic(line: string): boolean {
+  return CHORD_BEFORE_WORD_PATTERN.test(line) && !OTHER_SYNTAX_PATTERN.test(line);
 }
 
 function isTabLine(line: string, { table, isInTabBlock }: LineContext): boolean {
