@@ -1,3 +1,5 @@
+import { Linking } from "react-native";
+
 import type { Microphone } from "@/services/types";
 
 const BUFFER_INTERVAL_MS = 100;
@@ -15,6 +17,9 @@ function stopCapture(stream: MediaStream): void {
 }
 
 export function createFakeMicrophone(): Microphone {
+  // The app offers the system settings after a denial, and react-native-web lacks this method.
+  Linking.openSettings = async () => alert("Allow the microphone in this site’s settings.");
+
   return {
     async requestPermission() {
       try {

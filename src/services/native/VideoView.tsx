@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { WebView, type WebViewMessageEvent } from "react-native-webview";
+import { StyleSheet } from "react-native";
+import { WebView, type WebViewMessageEvent, type WebViewNavigation } from "react-native-webview";
 
 import type { VideoViewProps } from "@/services/types";
 
@@ -11,6 +12,13 @@ export function VideoView({ embedUrl, onReady, onError }: VideoViewProps): React
     if (nativeEvent.data === "ready") {
       onReady();
     } else if (nativeEvent.data === "error") {
+      onError();
+    }
+  }
+
+  function handleNavigation({ url }: WebViewNavigation): void {
+    // Android allows a navigation when JavaScript takes more than 250 ms to refuse it.
+    if (url !== embedUrl) {
       onError();
     }
   }
@@ -29,6 +37,8 @@ export function VideoView({ embedUrl, onReady, onError }: VideoViewProps): React
       allowsFullscreenVideo
       mediaPlaybackRequiresUserAction={false}
       scrollEnabled={false}
+      style={styles.webView}
+      onLoadStart={(event) => handleNavigation(event.nativeEvent)}
       onMessage={handleMessage}
       onError={onError}
       onHttpError={onError}
@@ -37,3 +47,8 @@ export function VideoView({ embedUrl, onReady, onError }: VideoViewProps): React
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The default is white, which would flash before the page loads.
+  webView: { backgroundColor: "transparent" },
+});

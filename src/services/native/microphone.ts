@@ -1,4 +1,8 @@
-import { AudioModule, requestRecordingPermissionsAsync } from "expo-audio";
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+} from "expo-audio";
 
 import type { Microphone } from "@/services/types";
 
@@ -8,8 +12,9 @@ const STREAM_OPTIONS = { sampleRate: 44_100, channels: 1, encoding: "float32" };
 /** Uses expo-audio's stream because its recorder always writes a file. */
 export const microphone: Microphone = {
   async requestPermission() {
-    const { granted } = await requestRecordingPermissionsAsync();
-    return granted;
+    // On Android every request pauses the activity, also when the permission is already granted.
+    const { granted } = await getRecordingPermissionsAsync();
+    return granted || (await requestRecordingPermissionsAsync()).granted;
   },
 
   async openStream(onSamples) {

@@ -1,9 +1,15 @@
 import { printAsync } from "expo-print";
 
+import { PAGE_MARGIN_PT } from "@/lib/print";
 import type { Printer } from "@/services/types";
 
-/** In points. Only iOS reads these; Android takes the HTML's `@page` margins. */
-const PAGE_MARGINS = { top: 42, right: 42, bottom: 42, left: 42 };
+/** Only iOS reads these; Android takes the HTML's `@page` margins. */
+const PAGE_MARGINS = {
+  top: PAGE_MARGIN_PT,
+  right: PAGE_MARGIN_PT,
+  bottom: PAGE_MARGIN_PT,
+  left: PAGE_MARGIN_PT,
+};
 
 /** iOS rejects with this code when the user closes the dialog without printing. */
 const CANCELLED_ERROR_CODE = "ERR_PRINT_INCOMPLETE";

@@ -1,0 +1,102 @@
+import { FlashList, type FlashListProps, type ListRenderItem } from "@shopify/flash-list";
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useContentPadding, usePageWidth } from "@/components/ui";
+import { layoutSheet, type Sheet, type SheetRow } from "@/lib/sheets";
+import { PAGE_MARGIN } from "@/themes";
+
+import { useSheetMetrics } from "./metrics";
+import { PinchScrollView } from "./PinchScrollView";
+import { Row } from "./Row";
+import { useReadingPosition, type SheetList } from "./useReadingPosition";
+
+export type { SheetList };
+
+/** Fills a tablet at the smallest font size. The other rows are laid out after the first paint. */
+const INITIAL_ROW_COUNT = 80;
+
+/** The list's own offset corrections would compete with autoscroll. */
+const NO_OFFSET_CORRECTION = { disabled: true };
+
+export type SheetScrollProps = Pick<
+  FlashListProps<SheetRow>,
+  "onLayout" | "onContentSizeChange" | "onScrollBeginDrag"
+> & { listRef?: RefObject<SheetList | null> };
+
+interface SheetBodyProps extends SheetScrollProps {
+  sheet: Sheet;
+  /** With it, each chord is a button. */
+  onPressChord?: (symbol: string) => void;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+  /** The height of any floating controls that the last row must clear. */
+  bottomInset?: number;
+}
+
+function getRowKind(row: SheetRow): string {
+  return row.kind;
+}
+
+/** A sheet as a virtualized list. It fills its parent, and has its own page margins. */
+export function SheetBody({
+  sheet,
+  onPressChord,
+  header,
+  bottomInset = 0,
+  listRef: externalListRef,
+  ...scrollProps
+}: SheetBodyProps): ReactElement {
+  const internalListRef = useRef<SheetList>(null);
+  const listRef = externalListRef ?? internalListRef;
+  const metrics = useSheetMetrics();
+  const { paddingBottom } = useContentPadding();
+  const pageWidth = usePageWidth();
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+
+  const textWidth = (measuredWidth || pageWidth) - 2 * PAGE_MARGIN;
+  const columnCount = Math.floor(textWidth / metrics.columnWidth);
+  const maxRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+  const rows = useMemo(
+    () => layoutSheet(sheet, columnCount, { maxRowCount }),
+    [sheet, columnCount, maxRowCount],
+  );
+  const recordPosition = useReadingPosition(listRef, rows.length, columnCount);
+
+  const renderRow = useCallback<ListRenderItem<SheetRow>>(
+    ({ item }) => <Row row={item} metrics={metrics} onPressChord={onPressChord} />,
+    [metrics, onPressChord],
+  );
+
+  return (
+    <View
+      style={styles.body}
+      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
+    >
+      <FlashList
+        {...scrollProps}
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        getItemType={getRowKind}
+        renderScrollComponent={PinchScrollView}
+        maintainVisibleContentPosition={NO_OFFSET_CORRECTION}
+        ListHeaderComponent={header}
+        contentContainerStyle={{ paddingBottom: paddingBottom + bottomInset }}
+        onScroll={recordPosition}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+});

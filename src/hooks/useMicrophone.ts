@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+
+import { useShowToast } from "@/components/ui";
+
+import { useServices } from "./useServices";
+import { useUpdateSettings } from "./useSettings";
+
+/**
+ * Returns the function that asks for the microphone. A denial turns auto-stop off, and is
+ * explained in a toast that offers the system settings.
+ */
+export function useRequestMicrophone(toastBottomOffset?: number): () => Promise<void> {
+  const { t } = useTranslation("sheet");
+  const { microphone } = useServices();
+  const updateSettings = useUpdateSettings();
+  const showToast = useShowToast();
+
+  return async () => {
+    const isGranted = await microphone.requestPermission();
+    if (!isGranted) {
+      updateSettings({ autoStop: false });
+      showToast({
+        message: t("autoStop.denied"),
+        action: { label: t("autoStop.openSettings"), onPress: () => void Linking.openSettings() },
+        bottomOffset: toastBottomOffset,
+      });
+    }
+  };
+}
+
+interface MicrophoneStreamOptions {
+  isOpen: boolean;
+  onSamples: (samples: Float32Array) => void;
+  onError: () => void;
+}
+
+export function useMicrophoneStream({ isOpen, onSamples, onError }: MicrophoneStreamOptions): void {
+  const { microphone } = useServices();
+  const handleSamples = useEffectEvent(onSamples);
+  const handleError = useEffectEvent(onError);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    const opening = microphone
+      .openStream((samples) => handleSamples(samples))
+      .catch(() => handleError());
+    // A stream that is still opening is closed as soon as it has opened.
+    return () => void opening.then((closeStream) => closeStream?.());
+  }, [isOpen, microphone]);
+}

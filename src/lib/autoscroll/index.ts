@@ -1,0 +1,2 @@
+export { isAudible } from "./level";
+export { advanceScroll, startScroll, type ScrollProgress } from "./scrollProgress";

@@ -1,0 +1,2 @@
+export { formatPrintHtml } from "./formatPrintHtml";
+export { PAGE_MARGIN_PT } from "./styleSheet";
