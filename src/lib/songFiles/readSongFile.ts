@@ -1,9 +1,7 @@
-import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
-import { detect } from "chardet";
-
 import { MAX_ARTIST_LENGTH, MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "@/lib/limits";
 import { splitSongs } from "@/lib/sheets";
 
+import { decodeText } from "./decodeText";
 import { readSong } from "./readSong";
 import type { FileRefusal, SongFields, SongFileResult } from "./types";
 
@@ -24,7 +22,7 @@ export function readSongFile(fileName: string, bytes: Uint8Array): SongFileResul
   if (bytes.length > MAX_FILE_BYTES)
     return refuseFile({ reason: "fileTooLarge", limit: MAX_FILE_BYTES });
 
-  const text = legacyHookDecode(bytes, normalizeEncoding(detect(bytes) ?? "") ?? undefined);
+  const text = decodeText(bytes);
   if (!isPlainText(text)) return refuseFile({ reason: "notText" });
 
   const songs = splitSongs(text).flatMap((songText) => readSong(songText, fileName) ?? []);

@@ -79,3 +79,8 @@ test.each([
     refusal,
   });
 });
+
+test("UTF-8 with one accent is not taken for Latin-1", () => {
+  const body = "the wind and the rain in the café and the other thing that is there";
+  expect(readSongs(`{t: The}\n${body}`)).toMatchObject([{ body }]);
+});
