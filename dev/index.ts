@@ -1,7 +1,6 @@
 import "@expo/metro-runtime";
 import "./browserPreview.css";
 import { registerRootComponent } from "expo";
-import Constants from "expo-constants";
 import { createElement } from "react";
 import { Platform } from "react-native";
 
@@ -10,14 +9,9 @@ import { createNativeServices } from "@/services/native";
 
 import { createBrowserFakes } from "./fakes";
 
-const isBrowser = Platform.OS === "web";
-
-// The API runs on the computer that serves this bundle.
-const bundlerAddress = isBrowser ? window.location.host : Constants.expoConfig?.hostUri;
-const apiHost = new URL(`http://${bundlerAddress}`).hostname;
-const nativeServices = createNativeServices(
-  `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT}`,
-);
-const services = isBrowser ? { ...nativeServices, ...createBrowserFakes() } : nativeServices;
+// The API runs beside the bundler. On a phone, @expo/metro-runtime sets `window.location` to it.
+const apiUrl = `http://${window.location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
+const fakes = Platform.OS === "web" ? createBrowserFakes() : {};
+const services = { ...createNativeServices(apiUrl), ...fakes };
 
 registerRootComponent(() => createElement(App, { services }));
