@@ -5,6 +5,9 @@ import { ApiError } from "./errors";
 
 const SEARCH_PAGE_SIZE = 30;
 
+/** The most ids that the server accepts in one `fetchCatalogSongs` call. */
+export const MAX_SONG_BATCH_SIZE = 30;
+
 export interface SearchResult extends SongSummary {
   ratingCount: number;
 }
@@ -52,4 +55,11 @@ export async function fetchCatalogSong(api: ApiClient, id: string): Promise<Song
     }
     throw error;
   }
+}
+
+/** Returns the songs in the order of `ids`, without those that the catalog does not have. */
+export async function fetchCatalogSongs(api: ApiClient, ids: string[]): Promise<Song[]> {
+  const body = { ids };
+  const { items } = await fetchBody((signal) => api.POST("/songs/batch", { body, signal }));
+  return items.map(convertToSong);
 }

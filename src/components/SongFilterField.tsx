@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 
 import { SearchField } from "./ui";
 
@@ -11,6 +12,7 @@ interface SongFilterFieldProps {
   songCount: number;
   value: string;
   onChangeText: (text: string) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing for a short list, unless `value` still has text to clear. */
@@ -18,16 +20,19 @@ export function SongFilterField({
   songCount,
   value,
   onChangeText,
+  style,
 }: SongFilterFieldProps): ReactElement | null {
   const { t } = useTranslation("favorites");
   if (songCount <= MAX_SONG_COUNT_WITHOUT_FILTER && value === "") return null;
 
   return (
-    <SearchField
-      accessibilityLabel={t("filter.label")}
-      placeholder={t("filter.placeholder")}
-      value={value}
-      onChangeText={onChangeText}
-    />
+    <View style={style}>
+      <SearchField
+        accessibilityLabel={t("filter.label")}
+        placeholder={t("filter.placeholder")}
+        value={value}
+        onChangeText={onChangeText}
+      />
+    </View>
   );
 }

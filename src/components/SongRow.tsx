@@ -9,6 +9,7 @@ import { parseUserSongId, type SongSummary } from "@/lib/songs";
 import { SPACING } from "@/themes";
 
 import { IconTile, Text, Touchable, type TouchableProps } from "./ui";
+import { useSwipeTouchableProps } from "./ui/SwipeToRemove";
 
 const SONG_TILES = {
   chords: { icon: Music, tone: "accent" },
@@ -37,6 +38,7 @@ export function SongRow({
   ...touchableProps
 }: SongRowProps): ReactElement {
   const { t } = useTranslation();
+  const swipeProps = useSwipeTouchableProps();
   const kind = parseUserSongId(song.songRef) === null ? song.type : "own";
   const kindLabel = t(`songTypes.${kind}`);
   const accessibilityLabel = [song.title, song.artist, kindLabel, notice, accessoryLabel]
@@ -44,7 +46,12 @@ export function SongRow({
     .join(", ");
 
   return (
-    <Touchable accessibilityLabel={accessibilityLabel} style={styles.row} {...touchableProps}>
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      style={styles.row}
+      {...swipeProps}
+      {...touchableProps}
+    >
       <IconTile {...SONG_TILES[kind]} />
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={1}>

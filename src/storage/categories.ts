@@ -5,9 +5,12 @@ import { getNextSortIndex, moveRecord, type Move } from "./ordering";
 import { deleteRecords, editRecords, matchLiveRecords, stampInsert, stampUpdate } from "./records";
 import { categories, favorites } from "./schema";
 
-export interface Category {
+export interface CategorySummary {
   id: string;
   name: string;
+}
+
+export interface Category extends CategorySummary {
   sortIndex: number;
   songCount: number;
 }

@@ -20,6 +20,18 @@ export interface Move {
   targetId: string;
 }
 
+/** Returns `records` in the order that they have once `move` is stored. */
+export function applyMove<Item extends { id: string }>(records: Item[], move: Move): Item[] {
+  const movedRecord = records.find((record) => record.id === move.id);
+  const orderedRecords = records.filter((record) => record !== movedRecord);
+  const targetIndex = orderedRecords.findIndex((record) => record.id === move.targetId);
+  if (!movedRecord || targetIndex === -1) {
+    return records;
+  }
+  orderedRecords.splice(move.side === "after" ? targetIndex + 1 : targetIndex, 0, movedRecord);
+  return orderedRecords;
+}
+
 /** Returns the rows to write so that `id` sorts at `insertionIndex` among `otherRows`. */
 function assignSortIndexes(
   otherRows: OrderedRow[],

@@ -1,5 +1,5 @@
 import Trash from "lucide-react-native/icons/trash";
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -8,9 +8,22 @@ import { createStylesHook, SPACING } from "@/themes";
 import { playSelectionHaptic } from "./haptics";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import type { TouchableProps } from "./Touchable";
+
+/** In points. Less than the tab pager's own threshold, which is 10 on iOS and 16 on Android. */
+const SWIPE_START_OFFSET = 8;
 
 /** In points. Never reached, so that a swipe to the right is left to the tab pager. */
 const UNREACHABLE_DRAG_OFFSET = 10_000;
+
+type SwipeTouchableProps = Pick<TouchableProps, "cancelable" | "disabled">;
+
+const SwipeTouchableContext = createContext<SwipeTouchableProps>({});
+
+/** Props for a `Touchable` inside `SwipeToRemove`: a swipe is neither a press nor a page turn. */
+export function useSwipeTouchableProps(): SwipeTouchableProps {
+  return use(SwipeTouchableContext);
+}
 
 interface SwipeToRemoveProps {
   label: string;
@@ -22,6 +35,7 @@ interface SwipeToRemoveProps {
 export function SwipeToRemove({ label, onRemove, children }: SwipeToRemoveProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleOpen(): void {
     playSelectionHaptic();
@@ -45,12 +59,17 @@ export function SwipeToRemove({ label, onRemove, children }: SwipeToRemoveProps)
     <Swipeable
       ref={swipeableRef}
       dragOffsetFromLeftEdge={UNREACHABLE_DRAG_OFFSET}
+      dragOffsetFromRightEdge={SWIPE_START_OFFSET}
       overshootRight={false}
       renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleOpen}
+      onSwipeableClose={() => setIsSwiping(false)}
       childrenContainerStyle={styles.row}
     >
-      {children}
+      <SwipeTouchableContext value={{ cancelable: false, disabled: isSwiping }}>
+        {children}
+      </SwipeTouchableContext>
     </Swipeable>
   );
 }

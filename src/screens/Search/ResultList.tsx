@@ -1,25 +1,48 @@
-import { FlashList } from "@shopify/flash-list";
+import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { SearchResult } from "@/api/catalog";
-import { Button, CardRow, SectionLabel, useContentPadding } from "@/components/ui";
+import { Button, Chip } from "@/components/ui";
+import { SectionedCardList } from "@/components/ui/SectionedCardList";
+import { useSavedSongRefs } from "@/hooks/useFavorites";
+import type { SongSummary } from "@/lib/songs";
 import { SPACING } from "@/themes";
 
 import { ResultRow } from "./ResultRow";
+import { SaveAllChip } from "./SaveAllChip";
+import { useOpenFavoritesAction } from "./useOpenFavoritesAction";
+import type { SaveAllState } from "./useSaveAll";
 import type { SearchState } from "./useSearchState";
 
 interface ResultListProps {
-  results: SearchResult[];
+  offlineMatches: SongSummary[];
   search: SearchState;
+  saveAll: SaveAllState;
   onOpenSong: (songRef: string) => void;
 }
 
-export function ResultList({ results, search, onOpenSong }: ResultListProps): ReactElement {
+export function ResultList({
+  offlineMatches,
+  search,
+  saveAll,
+  onOpenSong,
+}: ResultListProps): ReactElement {
   const { t } = useTranslation(["search", "common"]);
-  const contentPadding = useContentPadding();
+  const openFavoritesAction = useOpenFavoritesAction();
+  const results = search.response?.results ?? [];
+  const songRefs = [...offlineMatches, ...results].map((song) => song.songRef);
+  const savedSongRefs = useSavedSongRefs(songRefs);
 
+  const resultsLabel =
+    search.isUnreachable && search.isResponseOutdated
+      ? t("earlierResults")
+      : t("common:songCount", { count: results.length });
+  const action = search.isUnreachable ? (
+    <Chip variant="outline" icon={Star} {...openFavoritesAction} />
+  ) : (
+    <SaveAllChip songRefs={results.map((result) => result.songRef)} {...saveAll} />
+  );
   const footer = (
     <View style={styles.footer}>
       <Button
@@ -32,21 +55,21 @@ export function ResultList({ results, search, onOpenSong }: ResultListProps): Re
   );
 
   return (
-    <FlashList
-      data={results}
-      keyExtractor={(result) => result.songRef}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentPadding}
-      ListHeaderComponent={
-        <SectionLabel label={t("common:songCount", { count: results.length })} />
-      }
-      ListFooterComponent={search.hasMore ? footer : null}
-      renderItem={({ item, index }) => (
-        <CardRow index={index} rowCount={results.length}>
-          <ResultRow result={item} onPress={() => onOpenSong(item.songRef)} />
-        </CardRow>
+    <SectionedCardList
+      sections={[
+        { key: "device", label: t("offlineMatches"), items: offlineMatches },
+        { key: "catalog", label: resultsLabel, items: results },
+      ]}
+      getItemKey={(song) => song.songRef}
+      renderItem={(song) => (
+        <ResultRow
+          result={song}
+          isSaved={savedSongRefs.includes(song.songRef)}
+          onPress={() => onOpenSong(song.songRef)}
+        />
       )}
+      action={action}
+      footer={search.hasMore ? footer : null}
     />
   );
 }

@@ -6,39 +6,52 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, EmptyState, SkeletonRows } from "@/components/ui";
+import { useFavoriteCount } from "@/hooks/useFavorites";
 
 import { ResultList } from "./ResultList";
+import { useOfflineMatches } from "./useOfflineMatches";
+import { useOpenFavoritesAction } from "./useOpenFavoritesAction";
+import type { SaveAllState } from "./useSaveAll";
 import type { SearchState } from "./useSearchState";
 
 interface SearchContentProps {
+  query: string;
   search: SearchState;
+  saveAll: SaveAllState;
   onOpenSong: (songRef: string) => void;
 }
 
-export function SearchContent({ search, onOpenSong }: SearchContentProps): ReactElement {
+function OfflineState(): ReactElement {
+  const { t } = useTranslation("search");
+  const openFavoritesAction = useOpenFavoritesAction();
+  const { data: count = 0, isPending } = useFavoriteCount();
+
+  if (isPending) {
+    return <SkeletonRows />;
+  }
+  return (
+    <EmptyState
+      icon={Star}
+      title={t("offlineState.title", { count })}
+      message={t("offlineState.message", { count })}
+    >
+      <Button {...openFavoritesAction} />
+    </EmptyState>
+  );
+}
+
+export function SearchContent({ query, ...listProps }: SearchContentProps): ReactElement {
   const { t } = useTranslation("search");
   const navigation = useNavigation();
-  const { response } = search;
+  const { response, isUnreachable } = listProps.search;
+  const offlineMatches = useOfflineMatches(query);
+  const visibleMatches = isUnreachable && offlineMatches ? offlineMatches : [];
 
-  if (response?.results.length) {
-    return (
-      <ResultList
-        key={response.query}
-        results={response.results}
-        search={search}
-        onOpenSong={onOpenSong}
-      />
-    );
+  if (response?.results.length || visibleMatches.length > 0) {
+    return <ResultList key={response?.query} offlineMatches={visibleMatches} {...listProps} />;
   }
-  if (search.hasFailed) {
-    return (
-      <EmptyState icon={Star} title={t("offlineState.title")} message={t("offlineState.message")}>
-        <Button
-          label={t("openFavorites")}
-          onPress={() => navigation.navigate("Home", { screen: "Favorites" })}
-        />
-      </EmptyState>
-    );
+  if (isUnreachable) {
+    return offlineMatches ? <OfflineState /> : <SkeletonRows />;
   }
   if (!response) {
     return <SkeletonRows />;

@@ -13,6 +13,8 @@ import { PAGE_MARGIN, SPACING } from "@/themes";
 
 import { RecentSearches } from "./RecentSearches";
 import { SearchContent } from "./SearchContent";
+import { useOpenFavoritesAction } from "./useOpenFavoritesAction";
+import { useSaveAll } from "./useSaveAll";
 import { useSearchState } from "./useSearchState";
 
 export function SearchScreen(): ReactElement {
@@ -23,6 +25,11 @@ export function SearchScreen(): ReactElement {
   const [text, setText] = useState("");
   const query = text.trim();
   const search = useSearchState(query);
+  const saveAll = useSaveAll();
+  const openFavoritesAction = useOpenFavoritesAction();
+  const retryAction = search.hasFailed
+    ? { label: t("common:tryAgain"), onPress: search.retry }
+    : undefined;
   const isTooShort = query.length < QUERY_LENGTH_RANGE.min;
   const isTooLong = query.length > QUERY_LENGTH_RANGE.max;
 
@@ -51,18 +58,18 @@ export function SearchScreen(): ReactElement {
         {isTooLong && (
           <Banner icon={Info} message={t("queryTooLong", { max: QUERY_LENGTH_RANGE.max })} />
         )}
-        {(!isOnline || search.hasFailed) && (
+        {search.isUnreachable && (
           <Banner
             icon={WifiOff}
             message={isOnline ? t("unreachable") : t("offline")}
-            action={
-              search.hasFailed ? { label: t("common:tryAgain"), onPress: search.retry } : undefined
-            }
+            action={isTooShort ? openFavoritesAction : retryAction}
           />
         )}
       </View>
       {isTooShort && <RecentSearches onSelect={setText} />}
-      {!isTooShort && !isTooLong && <SearchContent search={search} onOpenSong={openSong} />}
+      {!isTooShort && !isTooLong && (
+        <SearchContent query={query} search={search} saveAll={saveAll} onOpenSong={openSong} />
+      )}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useDebounce } from "use-debounce";
 
 import type { SearchResult } from "@/api/catalog";
 import { useCatalogSearch } from "@/hooks/useCatalogSearch";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { QUERY_LENGTH_RANGE } from "@/lib/limits";
 
 const SEARCH_DEBOUNCE_MS = 300;
@@ -15,7 +16,11 @@ export interface SearchResponse {
 export interface SearchState {
   /** The latest response. It stays while a newer query is loading, and when that query fails. */
   response: SearchResponse | null;
+  /** True when `response` answers an earlier query. */
+  isResponseOutdated: boolean;
   hasFailed: boolean;
+  /** True when the device is offline or the search has failed. */
+  isUnreachable: boolean;
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
@@ -27,6 +32,7 @@ function isSearchable(query: string): boolean {
 }
 
 export function useSearchState(typedQuery: string): SearchState {
+  const isOnline = useIsOnline();
   const [query] = useDebounce(typedQuery, SEARCH_DEBOUNCE_MS);
   const search = useCatalogSearch(isSearchable(query) ? query : null);
   const [response, setResponse] = useState<SearchResponse | null>(null);
@@ -38,9 +44,12 @@ export function useSearchState(typedQuery: string): SearchState {
     setResponse(null);
   }
 
+  const hasFailed = search.isError && !search.isFetching;
   return {
     response,
-    hasFailed: search.isError && !search.isFetching,
+    isResponseOutdated: response?.query !== typedQuery,
+    hasFailed,
+    isUnreachable: !isOnline || hasFailed,
     hasMore: search.hasNextPage,
     isLoadingMore: search.isFetchingNextPage,
     loadMore: search.fetchNextPage,

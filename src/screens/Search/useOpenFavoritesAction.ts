@@ -1,0 +1,13 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import type { Action } from "@/components/ui/TextButton";
+
+export function useOpenFavoritesAction(): Action {
+  const { t } = useTranslation("search");
+  const navigation = useNavigation();
+  return {
+    label: t("openFavorites"),
+    onPress: () => navigation.navigate("Home", { screen: "Favorites" }),
+  };
+}
