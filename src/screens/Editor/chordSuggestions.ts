@@ -1,4 +1,4 @@
-import { Key } from "tonal";
+import { Key, Note } from "tonal";
 
 import { MAX_BODY_LENGTH } from "@/lib/limits";
 import { arrangeSheet, listChordSymbols, parseSheet } from "@/lib/sheets";
@@ -6,10 +6,15 @@ import { formatGermanSymbol } from "@/lib/sheets/notation";
 
 const DEFAULT_KEY = "C";
 const MAX_SUGGESTION_COUNT = 40;
+/** A key signature with more, such as that of D#, is replaced by its enharmonic key. */
+const MAX_ACCIDENTAL_COUNT = 6;
 
 /** The major and minor triads of `key`, from its tonic up. */
 function listKeyChords(key: string): string[] {
-  const { triads } = key.endsWith("m") ? Key.minorKey(key.slice(0, -1)).natural : Key.majorKey(key);
+  const isMinor = key.endsWith("m");
+  const { tonic, alteration } = isMinor ? Key.minorKey(key.slice(0, -1)) : Key.majorKey(key);
+  const usualTonic = Math.abs(alteration) > MAX_ACCIDENTAL_COUNT ? Note.enharmonic(tonic) : tonic;
+  const { triads } = isMinor ? Key.minorKey(usualTonic).natural : Key.majorKey(usualTonic);
   return triads.filter((symbol) => !symbol.endsWith("dim"));
 }
 

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 
 import { useAutosave } from "@/hooks/useAutosave";
 import { useDatabaseMutation, type DatabaseMutation } from "@/hooks/useDatabase";
@@ -31,6 +31,13 @@ export function useSongEditor(source: EditorSource): SongEditor {
   const scheduleDraftWrite = useAutosave(() =>
     hasChanges ? draftWrite.mutate(draft) : draftDeletion.mutate(draft.id),
   );
+
+  useEffect(() => {
+    // A restored draft may equal the song by now, and then nothing else would delete it.
+    if (source.restoredDraft) {
+      scheduleDraftWrite();
+    }
+  }, [source.restoredDraft, scheduleDraftWrite]);
 
   function changeField(name: SongFieldName, text: string): void {
     if (phaseRef.current === "editing") {

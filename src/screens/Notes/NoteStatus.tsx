@@ -17,7 +17,7 @@ function SaveState({ editor }: { editor: NoteEditor }): ReactElement | null {
   if (editor.isTooLong) {
     return (
       <Text role="alert" variant="detail" color="negative" style={styles.message}>
-        {t("tooLong", { count: editor.text.length - editor.maxLength })}
+        {t("tooLong")}
       </Text>
     );
   }

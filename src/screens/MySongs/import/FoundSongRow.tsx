@@ -10,7 +10,8 @@ import { createStylesHook, FONTS, RADII, SPACING } from "@/themes";
 
 import type { FoundSong } from "./readPickedFiles";
 
-const EXCERPT_LINE_COUNT = 4;
+const EXCERPT_LINE_COUNT = 5;
+const NO_BREAK_SPACE = "\u00a0";
 
 interface FoundSongRowProps {
   song: FoundSong;
@@ -18,8 +19,9 @@ interface FoundSongRowProps {
   onToggle: () => void;
 }
 
+/** No-break spaces keep each chord in its column when a line is cut short. */
 function listFirstLines(body: string): string[] {
-  const lines = formatSheetText(parseSheet(body)).split("\n");
+  const lines = formatSheetText(parseSheet(body)).replaceAll(" ", NO_BREAK_SPACE).split("\n");
   return lines.filter((line) => line.trim() !== "").slice(0, EXCERPT_LINE_COUNT);
 }
 
