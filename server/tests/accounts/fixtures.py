@@ -5,6 +5,7 @@ import socket
 import subprocess
 import sys
 from contextlib import ExitStack
+from threading import Event
 
 import pytest
 import requests
@@ -24,14 +25,22 @@ class Inbox(Message):
     def __init__(self):
         super().__init__()
         self.messages = []
+        self.has_message = Event()
 
     def handle_message(self, message):
         self.messages.append(message)
+        self.has_message.set()
 
 
 def find_free_port():
     with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
         return listener.getsockname()[1]
+
+
+def build_environment(config):
+    """Return the variables that point a child process at the servers of `config`."""
+    names = ("DATABASE_URL", "REDIS_KEY_PREFIX", "SMTP_PORT")
+    return os.environ | read_dev_settings() | {name: str(config[name]) for name in names}
 
 
 def build_authorization(token):
@@ -102,8 +111,6 @@ def execute_sql(app):
 @pytest.fixture(scope="module")
 def start_gunicorn(config, migrated_app):
     """Start Gunicorn on the test database, and return its URL."""
-    test_settings = {name: config[name] for name in ("DATABASE_URL", "REDIS_KEY_PREFIX")}
-
     with ExitStack() as stack:
 
         def start_server(worker_count=1, **settings):
@@ -113,7 +120,7 @@ def start_gunicorn(config, migrated_app):
                 *(f"--workers={worker_count}", f"--bind=fd://{listener.fileno()}"),
                 *("--graceful-timeout=1", "--no-control-socket", "fretleaf.app:create_app()"),
             ]
-            environment = os.environ | read_dev_settings() | test_settings | settings
+            environment = build_environment(config) | settings
             process = subprocess.Popen(command, env=environment, pass_fds=[listener.fileno()])  # noqa: S603
             stack.enter_context(process)
             stack.callback(process.terminate)

@@ -1,14 +1,21 @@
 import ssl
 import subprocess
+import sys
 
 import pytest
 from aiosmtpd.smtp import AuthResult
 
-from tests.accounts.fixtures import EMAIL, Inbox
+from dev.mail_sink import read_code
+from fretleaf.task_queue import DEFAULT_QUEUE
+from tests.accounts.fixtures import EMAIL, TIMEOUT_SECONDS, Inbox, build_environment
 
 CERTIFICATE_COMMAND = [
     *("openssl", "req", "-x509", "-newkey", "rsa:2048", "-nodes", "-subj", "/CN=test"),
     *("-addext", "subjectAltName=IP:127.0.0.1", "-keyout", "key.pem", "-out", "certificate.pem"),
+]
+WORKER_COMMAND = [
+    *(sys.executable, "-m", "celery", "--app=fretleaf.worker", "worker"),
+    *("--pool=threads", "--loglevel=info", "--without-mingle", f"--queues={DEFAULT_QUEUE}"),
 ]
 # Each SMTP_SECURITY mode, with the aiosmtpd option that offers it.
 TLS_MODES = [("starttls", "tls_context"), ("tls", "ssl_context")]
@@ -99,3 +106,17 @@ def test_configured_login_is_used(app, client, start_smtp_server, monkeypatch):
     client.post("/auth/request", json={"email": EMAIL})
 
     assert logins == [(b"mailer", b"secret")]
+
+
+def test_worker_logs_no_code_while_it_retries(app, client, start_smtp_server, monkeypatch, capfd):
+    inbox = start_smtp_server(BusyInbox())
+    monkeypatch.setitem(app.extensions["celery"].conf, "task_always_eager", False)
+    client.post("/auth/request", json={"email": EMAIL})
+
+    with subprocess.Popen(WORKER_COMMAND, env=build_environment(app.config)) as worker:  # noqa: S603
+        inbox.has_message.wait(TIMEOUT_SECONDS)
+        worker.terminate()
+
+    log = capfd.readouterr().err
+    assert log.count("Retry in") == 2
+    assert read_code(inbox.messages[0]) not in log

@@ -41,6 +41,7 @@ def test_invalid_record_does_not_block_the_others(phone, tablet):
         ("songPrefs", build_prefs(transpose=12), "transpose: Must be"),
         ("songPrefs", build_prefs(scrollSpeed=0), "scrollSpeed: Must be"),
         ("songPrefs", build_prefs(pinnedVoicings=[{}]), "pinnedVoicings.0.symbol: Missing data"),
+        ("songPrefs", build_prefs(pinnedVoicings=[{}] * 201), "pinnedVoicings: Longer than"),
     ],
 )
 def test_invalid_record_is_rejected_with_its_reason(phone, record_type, record, expected_reason):

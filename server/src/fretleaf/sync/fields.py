@@ -29,6 +29,13 @@ def truncate_to_milliseconds(time: datetime) -> datetime:
     return convert_to_time(convert_to_version(time))
 
 
+def require_short_list(items: object, max_length: int) -> object:
+    """Runs before the items are loaded, so that an oversized list is refused at once."""
+    if isinstance(items, list) and len(items) > max_length:
+        raise ValidationError(f"Longer than maximum length {max_length}.")
+    return items
+
+
 Text = partial(fields.String, post_load=require_storable_text)
 Time = partial(Timestamp, post_load=truncate_to_milliseconds)
 Integer = partial(fields.Integer, strict=True, validate=Range(-MAX_SAFE_INTEGER, MAX_SAFE_INTEGER))

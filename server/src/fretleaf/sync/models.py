@@ -19,7 +19,7 @@ class SyncRecord(Model):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
     record_type: Mapped[RecordType] = mapped_column(
-        Enum(RecordType, native_enum=False, length=32), primary_key=True
+        Enum(RecordType, native_enum=False, length=32, values_callable=list), primary_key=True
     )
     # The user's sync version in the transaction that last changed the record.
     version: Mapped[int] = mapped_column(BigInteger)

@@ -1,5 +1,6 @@
 """The fields of each record type."""
 
+from functools import partial
 from typing import Any
 from uuid import UUID, uuid5
 
@@ -8,7 +9,7 @@ from marshmallow.validate import Equal, Length, OneOf, Range
 
 from fretleaf.schemas import CamelCaseSchema
 from fretleaf.sync.conflicts import CONFLICT_COPY_SUFFIX, NOTE_DIVIDER
-from fretleaf.sync.fields import Integer, Text, Time
+from fretleaf.sync.fields import Integer, Text, Time, require_short_list
 from fretleaf.sync.records import RecordType
 
 MAX_SONG_REF_LENGTH = 500
@@ -16,6 +17,8 @@ MAX_LABEL_LENGTH = 200
 MAX_BODY_LENGTH = 300_000
 MAX_CATEGORY_NAME_LENGTH = 40
 MAX_NEW_NOTE_LENGTH = 5_000
+MAX_PINNED_VOICING_COUNT = 200
+MAX_POSITION_COUNT = 16
 
 # Part of the stored format: the app derives the same ids from it.
 RECORD_ID_NAMESPACE = UUID("6f1d2c3e-8a47-4b59-9c10-5e7f3a2b8d64")
@@ -89,7 +92,11 @@ class PinnedVoicingSchema(CamelCaseSchema):
     symbol = Text(required=True, validate=validate_label)
     instrument = fields.String(required=True, validate=OneOf(["guitar", "piano", "ukulele"]))
     tuning_id = Text(load_default=None, validate=validate_label)
-    positions = fields.List(Integer(), required=True)
+    positions = fields.List(
+        Integer(),
+        required=True,
+        pre_load=partial(require_short_list, max_length=MAX_POSITION_COUNT),
+    )
 
 
 class SongPrefsSchema(SongRecordSchema):
@@ -98,7 +105,11 @@ class SongPrefsSchema(SongRecordSchema):
     scroll_speed = Integer(required=True, validate=Range(1, 10))
     spelling = fields.String(load_default=None, validate=OneOf(["sharp", "flat"]))
     capo = Integer(load_default=None, validate=Range(0, 11))
-    pinned_voicings = fields.List(fields.Nested(PinnedVoicingSchema), load_default=list)
+    pinned_voicings = fields.List(
+        fields.Nested(PinnedVoicingSchema),
+        load_default=list,
+        pre_load=partial(require_short_list, max_length=MAX_PINNED_VOICING_COUNT),
+    )
 
     @post_load
     def derive_id(self, prefs: dict[str, Any], **kwargs: object) -> dict[str, Any]:

@@ -1,12 +1,12 @@
 """The SQL of a sync. Each function runs one statement, whatever the number of records."""
 
-from collections.abc import Collection
+import json
+from collections.abc import Iterable
 from dataclasses import fields
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Executable, func, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Executable, func, select, text, update
 
 from fretleaf.accounts.errors import TokenNotValidError
 from fretleaf.accounts.models import User
@@ -19,6 +19,20 @@ MAX_HISTORY_ENTRY_COUNT = 500
 
 RECORD_FIELD_NAMES = [record_field.name for record_field in fields(Record)]
 RECORD_COLUMNS = [getattr(SyncRecord, name) for name in RECORD_FIELD_NAMES]
+
+# One JSON parameter, since the driver is slow to prepare thousands of placeholders.
+UPSERT_STATEMENT = text("""
+    INSERT INTO sync_records
+        (user_id, id, record_type, version, updated_at, payload, device_id, push_digests)
+    SELECT user_id, id, record_type, version, updated_at, payload, device_id, push_digests
+    FROM jsonb_populate_recordset(CAST(NULL AS sync_records), CAST(:rows AS jsonb))
+    ON CONFLICT (user_id, id, record_type) DO UPDATE SET
+        version = excluded.version,
+        updated_at = excluded.updated_at,
+        payload = excluded.payload,
+        device_id = excluded.device_id,
+        push_digests = excluded.push_digests
+""")
 
 
 def fetch_records(statement: Executable) -> dict[RecordKey, Record]:
@@ -71,22 +85,13 @@ def list_record_sizes(user_id: UUID, since: int, row_count: int) -> list[tuple[i
     return [(version, byte_count) for version, byte_count in db.session.execute(statement)]
 
 
-def write_records(user_id: UUID, records: Collection[Record], version: int) -> None:
-    if not records:
-        return
+def write_records(user_id: UUID, records: Iterable[Record], version: int) -> None:
     rows = [
         {"user_id": user_id, "version": version}
         | {name: getattr(record, name) for name in RECORD_FIELD_NAMES}
         for record in records
     ]
-    statement = insert(SyncRecord)
-    changed_names = ["version", "updated_at", "payload", "device_id", "push_digests"]
-    upsert = statement.on_conflict_do_update(
-        index_elements=[SyncRecord.user_id, SyncRecord.id, SyncRecord.record_type],
-        set_={name: statement.excluded[name] for name in changed_names},
-    )
-    # With RETURNING, SQLAlchemy sends all rows in one multi-row INSERT.
-    db.session.connection().execute(upsert.returning(SyncRecord.version), rows)
+    db.session.execute(UPSERT_STATEMENT, {"rows": json.dumps(rows, default=str)})
 
 
 def trim_history(user_id: UUID, version: int) -> dict[RecordKey, Record]:
