@@ -54,7 +54,8 @@ export class DeviceAccount {
   ): Promise<DeviceAccount> {
     const registry = await loadAccountRegistry(services.keyValueStore);
     const database = await openDatabase(services, registry.openFile.fileName);
-    if (registry.status !== "signedIn") {
+    const { userId } = registry.openFile;
+    if (registry.status !== "signedIn" || userId === null) {
       return new DeviceAccount(services, options, registry, database);
     }
     // An unreadable keychain must not keep the songbook from opening.
@@ -62,6 +63,8 @@ export class DeviceAccount {
     if (token === null) {
       return new DeviceAccount(services, options, { ...registry, status: "expired" }, database);
     }
+    // A device backup can restore the registry without the file.
+    await bindToAccount(database, userId);
     const account = new DeviceAccount(services, options, registry, database);
     account.connection = openConnection(options, database, token);
     return account;

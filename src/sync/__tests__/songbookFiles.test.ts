@@ -1,4 +1,5 @@
 import { buildSong } from "@testing/songs";
+import { createInMemorySqlOpener } from "@testing/sqlConnections";
 
 import { createCategory, listCategories } from "@/storage/categories";
 import { addFavorites, removeFavorite } from "@/storage/favorites";
@@ -135,4 +136,15 @@ test("an account that was deleted elsewhere and created again gets the whole son
   await app.signIn("Ana@example.com");
 
   expect(listPushedNames(app)).toEqual(["Waltzes"]);
+});
+
+test("a signed-in account whose file is missing pulls everything, once", async () => {
+  const app = await createSyncedApp();
+  app.services.openSqlConnection = createInMemorySqlOpener();
+
+  await app.restart();
+  await waitForStatus(app.session.progressStore, "idle");
+  await app.session.requestSync();
+
+  expect(app.server.requests.map(({ body }) => body.since)).toEqual([null, SERVER_TIME]);
 });
