@@ -54,6 +54,13 @@ def test_api_answers_503_without_postgresql_and_recovers(client, import_songs, d
     assert statuses == [200, 503, 200]
 
 
+def test_command_names_the_setting_without_postgresql(import_songs, database_url):
+    with refuse_connections(database_url):
+        result = import_songs({"title": "Ferry"})
+
+    assert result.stderr.startswith("Error: PostgreSQL failed; check DATABASE_URL (")
+
+
 def test_statement_past_the_timeout_answers_503(app, config):
     client = create_app(config | {"STATEMENT_TIMEOUT_MS": 200}).test_client()
 

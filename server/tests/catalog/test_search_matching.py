@@ -96,7 +96,13 @@ def test_typo_that_is_another_songs_word_is_corrected(import_songs, search_title
     assert search_titles("gold harbor") == ["Cold Harbor"]
 
 
-def test_query_with_matches_is_not_corrected(import_songs, search_titles):
+def test_accidental_match_does_not_hide_a_misspelled_title(import_songs, search_titles):
+    import_songs({"title": "Harbor"}, {"title": "Harpoon Song"}, {"title": "Harp Orchestra"})
+
+    assert search_titles("harpor") == ["Harp Orchestra", "Harbor"]
+
+
+def test_query_with_matches_adds_no_song_for_a_similar_word(import_songs, search_titles):
     import_songs({"title": "Cold Harbor"}, {"title": "Gold Rush"})
 
     assert search_titles("gold") == ["Gold Rush"]

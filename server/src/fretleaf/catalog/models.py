@@ -58,7 +58,7 @@ class SearchEntry(Model):
 
 
 class SearchWord(Model):
-    """A word of some title or artist: the dictionary for typo correction."""
+    """A word of some title or artist, or a prefix of one: the dictionary for typo correction."""
 
     __tablename__ = "search_words"
 

@@ -5,51 +5,58 @@ from uuid import UUID
 
 from celery import shared_task
 from sqlalchemy import update
+from sqlalchemy.exc import OperationalError
 
-from fretleaf.catalog.importing.records import InvalidSourceError, Source
+from fretleaf.catalog.importing.records import ImportCounts, InvalidSourceError, Source
 from fretleaf.catalog.importing.service import CatalogImport
 from fretleaf.extensions import db
 from fretleaf.uploads.models import Upload, UploadStatus
 from fretleaf.uploads.storage import get_report_path, get_source_path
 
 
-# An import is idempotent, so a job whose worker died is delivered again.
-@shared_task(acks_late=True, reject_on_worker_lost=True)
+# An import is idempotent, so the job starts over after it loses its worker or its database.
+@shared_task(
+    acks_late=True,
+    reject_on_worker_lost=True,
+    autoretry_for=(OperationalError,),
+    retry_backoff=True,
+    max_retries=None,
+)
 def import_upload(upload_id: UUID) -> None:
     upload = db.session.get_one(Upload, upload_id)
     if upload.status in (UploadStatus.COMPLETED, UploadStatus.FAILED):
         return
-    update_upload(upload_id, status=UploadStatus.RUNNING)
+    # Detached, so that reading it opens no transaction for the length of the import.
+    db.session.expunge(upload)
+    update_upload(upload, status=UploadStatus.RUNNING)
     try:
-        run_import(upload)
+        counts = run_import(upload)
     except InvalidSourceError as error:
-        finish_upload(upload, UploadStatus.FAILED, str(error))
+        finish_upload(upload, status=UploadStatus.FAILED, failure_reason=str(error))
+    except OperationalError:
+        raise
     except Exception:
-        db.session.rollback()
-        finish_upload(upload, UploadStatus.FAILED, "Unexpected error; see the worker's log.")
+        finish_upload(upload, status=UploadStatus.FAILED, failure_reason="See the worker's log.")
         raise
     else:
-        finish_upload(upload, UploadStatus.COMPLETED)
+        finish_upload(upload, status=UploadStatus.COMPLETED, **asdict(counts))
 
 
-def run_import(upload: Upload) -> None:
+def run_import(upload: Upload) -> ImportCounts:
     with get_report_path(upload).open("w", encoding="utf-8") as report:
         catalog_import = CatalogImport(
             source=Source(get_source_path(upload), upload.file_name, origin_prefix="upload:"),
             report_rejection=lambda rejection: print(rejection, file=report),
-            report_progress=lambda counts: update_upload(upload.id, **asdict(counts)),
+            report_progress=lambda counts: update_upload(upload, **asdict(counts)),
         )
-        # An open transaction would hold a connection while the import waits for its lock.
-        db.session.commit()
-        counts = catalog_import.run()
-    update_upload(upload.id, **asdict(counts))
+        return catalog_import.run()
 
 
-def finish_upload(upload: Upload, status: UploadStatus, failure_reason: str | None = None) -> None:
+def finish_upload(upload: Upload, **values: object) -> None:
+    update_upload(upload, **values)
     get_source_path(upload).unlink(missing_ok=True)
-    update_upload(upload.id, status=status, failure_reason=failure_reason)
 
 
-def update_upload(upload_id: UUID, **values: object) -> None:
-    db.session.execute(update(Upload).where(Upload.id == upload_id).values(values))
+def update_upload(upload: Upload, **values: object) -> None:
+    db.session.execute(update(Upload).where(Upload.id == upload.id).values(values))
     db.session.commit()

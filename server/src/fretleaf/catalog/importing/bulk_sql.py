@@ -5,12 +5,19 @@ from contextlib import closing
 from typing import Any
 
 from psycopg import sql
-from sqlalchemy import ARRAY, Connection, Select, Text, func, literal, select
+from sqlalchemy import ARRAY, Connection, Table, Text, column, func, literal, select
+from sqlalchemy.dialects.postgresql import insert
+
+from fretleaf.extensions import Model
 
 
-def select_values(values: Iterable[str]) -> Select[str]:
-    """Return a query with one row for each of `values`."""
-    return select(func.unnest(literal(list(values), ARRAY(Text)), type_=Text).label("value"))
+def insert_new_values(
+    connection: Connection, table: Table | type[Model], column_name: str, values: Iterable[str]
+) -> set[str]:
+    """Insert `values` into a table's only column, a unique one, and return those it lacked."""
+    rows = select(func.unnest(literal(list(values), ARRAY(Text))))
+    statement = insert(table).from_select([column_name], rows).on_conflict_do_nothing()
+    return set(connection.scalars(statement.returning(column(column_name, Text))))
 
 
 def copy_rows(connection: Connection, table_name: str, rows: list[dict[str, Any]]) -> None:

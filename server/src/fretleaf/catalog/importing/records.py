@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from pathlib import Path
 from typing import Any, Literal, NamedTuple
 
+from fretleaf.catalog.search.terms import NameTerms
+
 
 class InvalidSourceError(Exception):
     """The whole source is unusable, as opposed to one of its rows."""
@@ -59,6 +61,8 @@ class IncomingSong(NamedTuple):
     rating_count: int
     content_hash: bytes
     origin_hash: bytes | None
+    title_terms: NameTerms
+    artist_terms: NameTerms
 
 
 @dataclass

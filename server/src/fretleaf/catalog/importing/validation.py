@@ -14,6 +14,7 @@ from fretleaf.catalog.importing.identity import hash_content, hash_origin
 from fretleaf.catalog.importing.notation import infer_song_type
 from fretleaf.catalog.importing.records import IncomingSong, Rejection, SongContent, SourceRow
 from fretleaf.catalog.importing.text import normalize_newlines
+from fretleaf.catalog.search.terms import build_name_terms
 from fretleaf.video.schemas import VIDEO_ID_PATTERN
 
 MBID_PATTERN = r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$"
@@ -49,9 +50,15 @@ def validate_row(row: SourceRow, origin_prefix: str) -> IncomingSong | Rejection
         original_key=fields.original_key,
         video_id=fields.video_id,
     )
-    origin_hash = None if fields.id else hash_origin(origin_prefix, row.location, content)
     return IncomingSong(
-        row.location, fields.id, content, fields.rating_count, hash_content(content), origin_hash
+        location=row.location,
+        declared_id=fields.id,
+        content=content,
+        rating_count=fields.rating_count,
+        content_hash=hash_content(content),
+        origin_hash=None if fields.id else hash_origin(origin_prefix, row.location, content),
+        title_terms=build_name_terms(fields.title),
+        artist_terms=build_name_terms(fields.artist),
     )
 
 

@@ -2,15 +2,14 @@
 
 from collections.abc import Iterable
 from datetime import UTC, datetime
+from itertools import accumulate
 from typing import Any, NamedTuple
 
 from sqlalchemy import Connection, delete, select
-from sqlalchemy.dialects.postgresql import insert
 
-from fretleaf.catalog.importing.bulk_sql import copy_rows, select_values
+from fretleaf.catalog.importing.bulk_sql import copy_rows, insert_new_values
 from fretleaf.catalog.importing.records import ImportCounts, IncomingSong
 from fretleaf.catalog.models import TIERS, SearchEntry, SearchWord, Song
-from fretleaf.catalog.search.terms import build_name_terms
 from fretleaf.database import match_any
 
 
@@ -47,7 +46,7 @@ def write_songs(
     connection.execute(delete(Song).where(match_any(Song.id, replaced_ids)))
     copy_rows(connection, Song.__tablename__, song_rows)
     copy_rows(connection, SearchEntry.__tablename__, entry_rows)
-    add_search_words(connection, entry_rows)
+    add_search_words(connection, [songs_by_id[row["id"]] for row in song_rows])
 
 
 def load_stored_songs(connection: Connection, song_ids: Iterable[str]) -> dict[str, StoredSong]:
@@ -86,7 +85,6 @@ def build_song_row(
 def build_entry_row(
     song_id: str, song: IncomingSong, stored_song: StoredSong | None
 ) -> dict[str, Any]:
-    names = (song.content.title, song.content.artist)
     return {
         "id": song_id,
         "title": song.content.title,
@@ -94,12 +92,13 @@ def build_entry_row(
         "type": song.content.type,
         "rating_count": song.rating_count,
         "tier": stored_song.tier if stored_song else TIERS[-1],
-        "terms": " ".join(build_name_terms(name).terms for name in names),
+        "terms": f"{song.title_terms.vector} {song.artist_terms.vector}",
     }
 
 
-def add_search_words(connection: Connection, entry_rows: list[dict[str, Any]]) -> None:
-    names = {row[field] for row in entry_rows for field in ("title", "artist")}
-    words = {token for name in names for token in build_name_terms(name).tokens}
-    statement = insert(SearchWord).from_select([SearchWord.word], select_values(words))
-    connection.execute(statement.on_conflict_do_nothing())
+def add_search_words(connection: Connection, songs: list[IncomingSong]) -> None:
+    words = {word for song in songs for word in song.title_terms.tokens + song.artist_terms.tokens}
+    # A word that is stored already has its prefixes stored too.
+    new_words = insert_new_values(connection, SearchWord, "word", words)
+    prefixes = {prefix for word in new_words for prefix in accumulate(word)}
+    insert_new_values(connection, SearchWord, "word", prefixes)

@@ -37,13 +37,17 @@ class MatchClass(NamedTuple):
     song_limit: int = MAX_RESULT_COUNT
 
 
+# As a subquery, it is hidden from the planner, which would scan the table for a long pattern.
+PATTERN = select(cast(bindparam("pattern"), TSQUERY)).scalar_subquery()
+
+
 def select_tier_matches(tier: int) -> Select[str, str, str, str, int]:
     entry = SearchEntry
     return (
         select(entry.id, entry.title, entry.artist, entry.type, entry.rating_count)
         # A partial index is used only when its condition is a literal.
         .where(entry.tier == literal_column(str(tier)))
-        .where(entry.terms.bool_op("@@")(cast(bindparam("pattern"), TSQUERY)))
+        .where(entry.terms.bool_op("@@")(PATTERN))
         .where(entry.type == func.coalesce(bindparam("song_type", type_=Text), entry.type))
         .order_by(entry.rating_count.desc(), entry.id)
         .limit(bindparam("song_limit"))
@@ -57,10 +61,6 @@ MATCHES = union_all(*map(select_tier_matches, TIERS)).limit(bindparam("song_limi
 CANDIDATE_ARRAY = func.string_to_array(bindparam("candidates", type_=Text), " ")
 KNOWN_WORDS = select(SearchWord.word).where(SearchWord.word == any_(CANDIDATE_ARRAY))
 
-CANDIDATE = func.unnest(CANDIDATE_ARRAY, type_=Text).column_valued()
-NEXT_WORD = select(func.min(SearchWord.word)).where(SearchWord.word >= CANDIDATE).scalar_subquery()
-KNOWN_PREFIXES = select(CANDIDATE).where(func.starts_with(NEXT_WORD, CANDIDATE))
-
 
 def find_matches(
     connection: Connection, match_class: MatchClass, song_limit: int
@@ -72,7 +72,3 @@ def find_matches(
 
 def filter_known_words(connection: Connection, candidates: Iterable[str]) -> set[str]:
     return set(connection.scalars(KNOWN_WORDS, {"candidates": " ".join(candidates)}))
-
-
-def filter_known_prefixes(connection: Connection, candidates: Iterable[str]) -> set[str]:
-    return set(connection.scalars(KNOWN_PREFIXES, {"candidates": " ".join(candidates)}))

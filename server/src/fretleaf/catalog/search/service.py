@@ -1,21 +1,47 @@
 """Finds songs by title and artist."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from sqlalchemy import Connection
 
 from fretleaf.catalog.limits import MAX_RESULT_COUNT
-from fretleaf.catalog.search.corrections import list_corrected_classes
+from fretleaf.catalog.search.corrections import (
+    find_corrections,
+    match_corrected_name,
+    match_corrected_words,
+)
 from fretleaf.catalog.search.index import MatchClass, SongSummary, find_matches
 from fretleaf.catalog.search.normalization import split_words
-from fretleaf.catalog.search.queries import Query, list_literal_classes, remove_filler
+from fretleaf.catalog.search.queries import Query, list_literal_classes, prefer_type, remove_filler
 from fretleaf.extensions import db
+
+SHORT_QUERY_WORD_COUNT = 3
+MAX_ACCIDENTAL_MATCH_COUNT = 9
 
 
 @dataclass(frozen=True)
 class SongPage:
     items: list[SongSummary]
     next: int | None
+
+
+@dataclass
+class ResultList:
+    """Collects distinct songs, class by class, and stops querying at `song_limit`."""
+
+    connection: Connection
+    song_limit: int
+    songs_by_id: dict[str, SongSummary] = field(default_factory=dict)
+
+    def is_full(self) -> bool:
+        return len(self.songs_by_id) >= self.song_limit
+
+    def add_matches(self, match_classes: list[MatchClass]) -> None:
+        for match_class in dict.fromkeys(match_classes):
+            if self.is_full():
+                return
+            for song in find_matches(self.connection, match_class, self.song_limit):
+                self.songs_by_id.setdefault(song.id, song)
 
 
 def search_songs(text: str, page: int, page_size: int) -> SongPage:
@@ -32,22 +58,19 @@ def search_songs(text: str, page: int, page_size: int) -> SongPage:
 
 
 def find_songs(connection: Connection, words: list[str], song_limit: int) -> list[SongSummary]:
-    reduced_query = remove_filler(words)
-    match_classes = list_literal_classes(Query(words)) + list_literal_classes(reduced_query)
-    songs = collect_songs(connection, match_classes, song_limit)
-    if songs:
-        return songs
-    return collect_songs(connection, list_corrected_classes(connection, reduced_query), song_limit)
+    results = ResultList(connection, song_limit)
+    query = remove_filler(words)
+    results.add_matches(list_literal_classes(Query(words)) + list_literal_classes(query))
+    if not results.is_full() and is_typo_likely(words, len(results.songs_by_id)):
+        corrections = find_corrections(connection, query.words)
+        match_classes = [match_corrected_name(name, corrections) for name in (words, query.words)]
+        if not results.songs_by_id:
+            match_classes.append(match_corrected_words(query.words, corrections))
+        results.add_matches(prefer_type(match_classes, query.preferred_type))
+    return list(results.songs_by_id.values())[:song_limit]
 
 
-def collect_songs(
-    connection: Connection, match_classes: list[MatchClass], song_limit: int
-) -> list[SongSummary]:
-    """Return the first `song_limit` distinct songs of `match_classes`, class by class."""
-    songs_by_id: dict[str, SongSummary] = {}
-    for match_class in dict.fromkeys(match_classes):
-        for song in find_matches(connection, match_class, song_limit):
-            songs_by_id.setdefault(song.id, song)
-        if len(songs_by_id) >= song_limit:
-            break
-    return list(songs_by_id.values())[:song_limit]
+def is_typo_likely(words: list[str], match_count: int) -> bool:
+    """In a large catalog, a short query with a typo often matches a few songs by accident."""
+    is_short = len(words) <= SHORT_QUERY_WORD_COUNT
+    return match_count == 0 or (is_short and match_count <= MAX_ACCIDENTAL_MATCH_COUNT)
