@@ -83,7 +83,9 @@ def test_case_accents_and_punctuation_are_ignored_in_any_script(is_found, query,
     assert is_found(query, title, "Grey Gulls")
 
 
-@pytest.mark.parametrize("query", ["house", "lihgthosue", "lighthouse trumpet", "?!", "  "])
+@pytest.mark.parametrize(
+    "query", ["house", "lihgthosue", "lighthouse trumpet", "lighthouse waltz zz", "?!", "  "]
+)
 def test_unrelated_query_finds_nothing(import_songs, search_titles, query):
     import_songs({"title": "Lighthouse Waltz"})
 
@@ -94,6 +96,12 @@ def test_typo_that_is_another_songs_word_is_corrected(import_songs, search_title
     import_songs({"title": "Cold Harbor"}, {"title": "Gold Rush"})
 
     assert search_titles("gold harbor") == ["Cold Harbor"]
+
+
+def test_misspelled_artist_finds_all_their_songs(import_songs, search_songs):
+    import_songs(*[{"title": "Tide", "artist": "Grey Gulls"}] * 5)
+
+    assert len(search_songs("grey gills")) == 5
 
 
 def test_accidental_match_does_not_hide_a_misspelled_title(import_songs, search_titles):

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from fretleaf.extensions import Model
 
 # The last popularity rank of each search tier but the final one, which is unbounded.
-TIER_RANK_LIMITS = (4_000, 32_000, 256_000)
+TIER_RANK_LIMITS = (16_000, 64_000, 256_000)
 TIERS = range(len(TIER_RANK_LIMITS) + 1)
 
 

@@ -28,7 +28,7 @@ class SongFields(msgspec.Struct):
     artist: Annotated[str, Meta(max_length=limits.MAX_NAME_LENGTH)] = ""
     artist_mbid: Annotated[str, Meta(pattern=MBID_PATTERN)] | None = None
     type: limits.SongType | None = None
-    original_key: Annotated[str, Meta(max_length=limits.MAX_KEY_LENGTH)] | None = None
+    original_key: Annotated[str, Meta(max_length=limits.MAX_ORIGINAL_KEY_LENGTH)] | None = None
     video_id: Annotated[str, Meta(pattern=VIDEO_ID_PATTERN)] | None = None
     rating_count: Annotated[int, Meta(ge=0, le=limits.MAX_RATING_COUNT)] = 0
 

@@ -8,7 +8,7 @@ from sqlalchemy import Connection
 
 from fretleaf.catalog.search import terms
 from fretleaf.catalog.search.index import MatchClass, filter_known_words
-from fretleaf.catalog.search.queries import EXACT_MATCH_LIMIT
+from fretleaf.catalog.search.queries import Query, match_all_words
 
 # A shorter word is one edit away from too many others.
 MIN_CORRECTED_WORD_LENGTH = 3
@@ -66,15 +66,24 @@ def list_edits(word: str) -> set[str]:
     return {edit for edit in edits if len(edit) >= MIN_CORRECTED_WORD_LENGTH}
 
 
-def match_corrected_name(words: list[str], corrections: list[Correction]) -> MatchClass:
-    """Match a title or artist that equals `words` after at most one correction."""
+def match_corrected_name(query: Query, corrections: list[Correction]) -> MatchClass:
+    """Match a title or artist that equals the query, with or without filler, once corrected."""
+    keys = {
+        terms.build_key_term(spelling)
+        for words in (query.words, query.keywords)
+        for spelling in list_spellings(words, corrections)
+    }
+    return MatchClass(" | ".join(keys))
+
+
+def list_spellings(words: list[str], corrections: list[Correction]) -> list[list[str]]:
+    """Return `words` as typed, and with each single correction."""
     alternatives = {correction.word: correction.alternatives for correction in corrections}
     spellings = [words]
     for index, word in enumerate(words):
         for alternative in alternatives.get(word, ()):
             spellings.append([*words[:index], alternative, *words[index + 1 :]])
-    pattern = " | ".join(map(terms.build_key_term, spellings))
-    return MatchClass(pattern, song_limit=EXACT_MATCH_LIMIT)
+    return spellings
 
 
 def match_corrected_words(words: list[str], corrections: list[Correction]) -> MatchClass:
@@ -83,11 +92,12 @@ def match_corrected_words(words: list[str], corrections: list[Correction]) -> Ma
     alternatives = {
         correction.word: correction.alternatives for correction in selective_corrections
     }
-    word_patterns = []
+    patterns_by_word = {}
     for index, word in enumerate(words):
         joined_to_previous = "".join(words[max(index - 1, 0) : index + 1])
         joined_to_next = "".join(words[index : index + 2])
         spellings = {word, joined_to_previous, joined_to_next, *alternatives.get(word, ())}
         patterns = [terms.build_all_words_pattern([spelling]) for spelling in spellings]
-        word_patterns.append(" | ".join([*patterns, terms.build_key_term([word])]))
-    return MatchClass(" & ".join(f"({pattern})" for pattern in word_patterns))
+        patterns.append(terms.build_key_term([word]))
+        patterns_by_word[word] = f"({' | '.join(patterns)})"
+    return match_all_words(patterns_by_word)

@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 from sqlalchemy import (
     Connection,
+    ScalarSelect,
     Select,
     Text,
     any_,
@@ -13,6 +14,7 @@ from sqlalchemy import (
     func,
     literal_column,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import TSQUERY
@@ -32,13 +34,17 @@ class SongSummary(NamedTuple):
 class MatchClass(NamedTuple):
     """Songs that match a query equally well."""
 
-    pattern: str
+    # Looked up in the index.
+    index_pattern: str
+    # Checked on each row that the lookup returns.
+    filter_pattern: str | None = None
     song_type: str | None = None
     song_limit: int = MAX_RESULT_COUNT
 
 
-# As a subquery, it is hidden from the planner, which would scan the table for a long pattern.
-PATTERN = select(cast(bindparam("pattern"), TSQUERY)).scalar_subquery()
+def bind_pattern(name: str) -> ScalarSelect[str]:
+    """A subquery hides the value from the planner, which would scan the table for a long one."""
+    return select(cast(bindparam(name), TSQUERY)).scalar_subquery()
 
 
 def select_tier_matches(tier: int) -> Select[str, str, str, str, int]:
@@ -47,7 +53,8 @@ def select_tier_matches(tier: int) -> Select[str, str, str, str, int]:
         select(entry.id, entry.title, entry.artist, entry.type, entry.rating_count)
         # A partial index is used only when its condition is a literal.
         .where(entry.tier == literal_column(str(tier)))
-        .where(entry.terms.bool_op("@@")(PATTERN))
+        .where(entry.terms.bool_op("@@")(bind_pattern("index_pattern")))
+        .where(func.coalesce(entry.terms.bool_op("@@")(bind_pattern("filter_pattern")), true()))
         .where(entry.type == func.coalesce(bindparam("song_type", type_=Text), entry.type))
         .order_by(entry.rating_count.desc(), entry.id)
         .limit(bindparam("song_limit"))

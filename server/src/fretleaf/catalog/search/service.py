@@ -1,6 +1,6 @@
 """Finds songs by title and artist."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 
 from sqlalchemy import Connection
 
@@ -10,12 +10,17 @@ from fretleaf.catalog.search.corrections import (
     match_corrected_name,
     match_corrected_words,
 )
-from fretleaf.catalog.search.index import MatchClass, SongSummary, find_matches
-from fretleaf.catalog.search.normalization import split_words
-from fretleaf.catalog.search.queries import Query, list_literal_classes, prefer_type, remove_filler
+from fretleaf.catalog.search.index import SongSummary
+from fretleaf.catalog.search.queries import (
+    EXACT_MATCH_LIMIT,
+    Query,
+    list_literal_classes,
+    parse_query,
+)
+from fretleaf.catalog.search.results import ResultList
 from fretleaf.extensions import db
 
-SHORT_QUERY_WORD_COUNT = 3
+SHORT_QUERY_WORD_COUNT = 2
 MAX_ACCIDENTAL_MATCH_COUNT = 9
 
 
@@ -25,52 +30,45 @@ class SongPage:
     next: int | None
 
 
-@dataclass
-class ResultList:
-    """Collects distinct songs, class by class, and stops querying at `song_limit`."""
-
-    connection: Connection
-    song_limit: int
-    songs_by_id: dict[str, SongSummary] = field(default_factory=dict)
-
-    def is_full(self) -> bool:
-        return len(self.songs_by_id) >= self.song_limit
-
-    def add_matches(self, match_classes: list[MatchClass]) -> None:
-        for match_class in dict.fromkeys(match_classes):
-            if self.is_full():
-                return
-            for song in find_matches(self.connection, match_class, self.song_limit):
-                self.songs_by_id.setdefault(song.id, song)
-
-
 def search_songs(text: str, page: int, page_size: int) -> SongPage:
     """Every page is a slice of one ordered list, so paging has no gaps or repeats."""
-    words = split_words(text)
-    if not words:
+    query = parse_query(text)
+    if not query.words:
         return SongPage([], None)
     end_index = page * page_size
     # A transaction would end in a rollback, on which psycopg discards its prepared statements.
     with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        songs = find_songs(connection, words, min(end_index + 1, MAX_RESULT_COUNT))
+        songs = find_songs(connection, query, min(end_index + 1, MAX_RESULT_COUNT))
     next_page = page + 1 if len(songs) > end_index else None
     return SongPage(songs[end_index - page_size : end_index], next_page)
 
 
-def find_songs(connection: Connection, words: list[str], song_limit: int) -> list[SongSummary]:
+def find_songs(connection: Connection, query: Query, song_limit: int) -> list[SongSummary]:
     results = ResultList(connection, song_limit)
-    query = remove_filler(words)
-    results.add_matches(list_literal_classes(Query(words)) + list_literal_classes(query))
-    if not results.is_full() and is_typo_likely(words, len(results.songs_by_id)):
-        corrections = find_corrections(connection, query.words)
-        match_classes = [match_corrected_name(name, corrections) for name in (words, query.words)]
-        if not results.songs_by_id:
-            match_classes.append(match_corrected_words(query.words, corrections))
-        results.add_matches(prefer_type(match_classes, query.preferred_type))
-    return list(results.songs_by_id.values())[:song_limit]
+    results.add_classes(list_literal_classes(query.words), preferred_type=None)
+    results.add_classes(list_literal_classes(query.keywords), query.preferred_type)
+    if not results.is_full() and is_typo_likely(query, len(results)):
+        add_corrected_matches(results, query)
+    return results.list_songs()
 
 
-def is_typo_likely(words: list[str], match_count: int) -> bool:
+def is_typo_likely(query: Query, match_count: int) -> bool:
     """In a large catalog, a short query with a typo often matches a few songs by accident."""
-    is_short = len(words) <= SHORT_QUERY_WORD_COUNT
+    is_short = len(query.keywords) <= SHORT_QUERY_WORD_COUNT
     return match_count == 0 or (is_short and match_count <= MAX_ACCIDENTAL_MATCH_COUNT)
+
+
+def add_corrected_matches(results: ResultList, query: Query) -> None:
+    corrections = find_corrections(results.connection, query.keywords)
+    name_class = match_corrected_name(query, corrections)
+    top_name_class = name_class._replace(song_limit=EXACT_MATCH_LIMIT)
+    words_class = match_corrected_words(query.keywords, corrections)
+    if results:
+        results.add_classes([top_name_class], query.preferred_type)
+    elif len(query.keywords) == 1:
+        results.add_classes([top_name_class, words_class], query.preferred_type)
+    else:
+        # Several words seldom spell a name by accident, so a name needs no looser matches.
+        results.add_classes([name_class], query.preferred_type)
+        if not results:
+            results.add_classes([words_class], query.preferred_type)
