@@ -1,6 +1,7 @@
 import { findButton, findSongRow, pressButton, searchSongs } from "../support/actions";
 import { expect, test } from "../support/app";
 import { captureScreen, captureState } from "../support/capture";
+import { saveAllResults } from "../support/favorites";
 
 test("first run and results", async ({ page }) => {
   await captureState(page, "search-first-run");
@@ -51,4 +52,31 @@ test("offline with earlier results", async ({ page, context }) => {
   await searchSongs(page, "river");
   await expect(findButton(page, "Try again")).toBeVisible();
   await captureState(page, "search-offline-results");
+});
+
+test("save all, and offline with favorites", async ({ page, context }) => {
+  await saveAllResults(page, "campfire", 12);
+  await captureState(page, "search-saved");
+
+  await searchSongs(page, "fretleaf");
+  await expect(page.getByText("30 songs")).toBeVisible();
+  await expect(page.getByRole("status")).toBeHidden();
+  await page.route("**/songs/batch", () => {});
+  await pressButton(page, "Save all to favorites");
+  await captureState(page, "search-save-all-picker");
+  await page.getByRole("radio", { name: "No category" }).click();
+  await captureState(page, "search-save-all-progress");
+  await expect(findButton(page, "Try again")).toBeVisible();
+  await captureState(page, "search-save-all-failed");
+
+  await context.setOffline(true);
+  await searchSongs(page, "rain");
+  await expect(page.getByText("On this device")).toBeVisible();
+  await captureState(page, "search-offline-matches");
+
+  await pressButton(page, "Clear text");
+  await captureState(page, "search-offline-no-query");
+  await searchSongs(page, "polka");
+  await expect(page.getByText("Your favorites are here")).toBeVisible();
+  await captureState(page, "search-offline-favorites");
 });

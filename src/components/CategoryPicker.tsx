@@ -8,50 +8,31 @@ import { useCategories } from "@/hooks/useCategories";
 import type { CategorySummary } from "@/storage/categories";
 
 import { CategoryNameForm } from "./CategoryNameForm";
-import { BottomSheet, Button, Card, MenuRow } from "./ui";
+import { Button, Card, MenuRow } from "./ui";
 
 interface CategoryPickerProps {
-  title: string;
   /** Null marks "No category", and undefined marks nothing. */
   selectedId?: string | null;
-  /** Not called for the choice that is already marked. */
   onSelect: (category: CategorySummary | null) => void;
-  onClose: () => void;
 }
 
-/** A bottom sheet that chooses a category or creates one, and then closes. */
-export function CategoryPicker({
-  title,
-  selectedId,
-  onSelect,
-  onClose,
-}: CategoryPickerProps): ReactElement {
+/** Chooses a category or creates one. Must be rendered inside a `BottomSheet`. */
+export function CategoryPicker({ selectedId, onSelect }: CategoryPickerProps): ReactElement {
   const { t } = useTranslation(["favorites", "common"]);
   const { data: categories = [] } = useCategories();
   const [isCreating, setIsCreating] = useState(false);
 
-  function selectCategory(category: CategorySummary | null): void {
-    if ((category?.id ?? null) !== selectedId) {
-      onSelect(category);
-    }
-    onClose();
-  }
-
   if (isCreating) {
-    return (
-      <BottomSheet title={t("categories.new")} onClose={onClose}>
-        <CategoryNameForm onSaved={selectCategory} />
-      </BottomSheet>
-    );
+    return <CategoryNameForm onSaved={onSelect} />;
   }
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <>
       <Card>
         <MenuRow
           icon={Star}
           label={t("categories.none")}
           isSelected={selectedId === null}
-          onPress={() => selectCategory(null)}
+          onPress={() => onSelect(null)}
         />
         {categories.map((category) => (
           <MenuRow
@@ -60,7 +41,7 @@ export function CategoryPicker({
             label={category.name}
             detail={t("common:songCount", { count: category.songCount })}
             isSelected={category.id === selectedId}
-            onPress={() => selectCategory(category)}
+            onPress={() => onSelect(category)}
           />
         ))}
       </Card>
@@ -70,6 +51,6 @@ export function CategoryPicker({
         label={t("categories.new")}
         onPress={() => setIsCreating(true)}
       />
-    </BottomSheet>
+    </>
   );
 }

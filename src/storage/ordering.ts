@@ -1,10 +1,13 @@
 /** Custom order by sparse `sortIndex` values, so that a move normally writes one row. */
-import { eq, max, ne } from "drizzle-orm";
+import { asc, desc, eq, gt, lt, max, ne, sql } from "drizzle-orm";
 
 import { matchLiveRecords, stampUpdate, type Edit } from "./records";
 import type { categories, favorites } from "./schema";
 
 export const SORT_INDEX_GAP = 2 ** 20;
+
+/** In SQLite a negative limit selects all rows. */
+const NO_LIMIT = -1;
 
 type OrderedTable = typeof favorites | typeof categories;
 
@@ -20,6 +23,13 @@ export interface Move {
   targetId: string;
 }
 
+interface NeighborQuery {
+  row: OrderedRow;
+  side: Move["side"];
+  skippedId: string;
+  limit: number;
+}
+
 /** Returns `records` in the order that they have once `move` is stored. */
 export function applyMove<Item extends { id: string }>(records: Item[], move: Move): Item[] {
   const movedRecord = records.find((record) => record.id === move.id);
@@ -32,49 +42,87 @@ export function applyMove<Item extends { id: string }>(records: Item[], move: Mo
   return orderedRecords;
 }
 
-/** Returns the rows to write so that `id` sorts at `insertionIndex` among `otherRows`. */
-function assignSortIndexes(
-  otherRows: OrderedRow[],
-  id: string,
-  insertionIndex: number,
-): OrderedRow[] {
-  const followingRows = otherRows.slice(insertionIndex);
-  const nextIndex = followingRows[0]?.sortIndex;
-  const lowerBound =
-    otherRows[insertionIndex - 1]?.sortIndex ?? (nextIndex ?? 0) - 2 * SORT_INDEX_GAP;
-  const upperBound = nextIndex ?? lowerBound + 2 * SORT_INDEX_GAP;
-
-  let sortIndex = Math.max(lowerBound + 1, Math.floor((lowerBound + upperBound) / 2));
-  const changedRows = [{ id, sortIndex }];
-  // With no gap left, the following rows shift up as far as the next gap.
-  for (const row of followingRows) {
-    if (row.sortIndex > sortIndex) {
-      break;
-    }
-    sortIndex += 1;
-    changedRows.push({ id: row.id, sortIndex });
-  }
-  return changedRows;
-}
-
-/** Does nothing if either record has been deleted meanwhile, as a sync can do during a drag. */
-export async function moveRecord(edit: Edit, table: OrderedTable, move: Move): Promise<void> {
-  const otherRows = await edit.orm
+/** The live rows on one side of `row`, nearest first. */
+function selectNeighbors(
+  edit: Edit,
+  table: OrderedTable,
+  { row, side, skippedId, limit }: NeighborQuery,
+): Promise<OrderedRow[]> {
+  const [compare, direction] = side === "after" ? [gt, asc] : [lt, desc];
+  const isOnSide = compare(
+    sql`(${table.sortIndex}, ${table.id})`,
+    sql`(${row.sortIndex}, ${row.id})`,
+  );
+  return edit.orm
     .select({ id: table.id, sortIndex: table.sortIndex })
     .from(table)
-    .where(matchLiveRecords(table, ne(table.id, move.id)))
-    .orderBy(table.sortIndex, table.id);
-  const targetIndex = otherRows.findIndex((row) => row.id === move.targetId);
-  if (targetIndex === -1) {
+    .where(matchLiveRecords(table, isOnSide, ne(table.id, skippedId)))
+    .orderBy(direction(table.sortIndex), direction(table.id))
+    .limit(limit);
+}
+
+/** Halfway between the rows, and always above `previous`. A missing row is an end of the list. */
+function chooseSortIndex(previous: OrderedRow | undefined, next: OrderedRow | undefined): number {
+  const lowerBound = previous?.sortIndex ?? (next?.sortIndex ?? 0) - 2 * SORT_INDEX_GAP;
+  const upperBound = next?.sortIndex ?? lowerBound + 2 * SORT_INDEX_GAP;
+  return Math.max(lowerBound + 1, Math.floor((lowerBound + upperBound) / 2));
+}
+
+async function writeSortIndex(edit: Edit, table: OrderedTable, row: OrderedRow): Promise<void> {
+  await edit.orm
+    .update(table)
+    .set({ sortIndex: row.sortIndex, ...stampUpdate(edit, table) })
+    .where(matchLiveRecords(table, eq(table.id, row.id)));
+}
+
+/** Raises `firstRow` and the rows after it above `movedRow`, as far as the next gap. */
+async function shiftRows(
+  edit: Edit,
+  table: OrderedTable,
+  firstRow: OrderedRow,
+  movedRow: OrderedRow,
+): Promise<void> {
+  const laterRows = await selectNeighbors(edit, table, {
+    row: firstRow,
+    side: "after",
+    skippedId: movedRow.id,
+    limit: NO_LIMIT,
+  });
+  let sortIndex = movedRow.sortIndex;
+  for (const row of [firstRow, ...laterRows]) {
+    if (row.sortIndex > sortIndex) {
+      return;
+    }
+    sortIndex += 1;
+    await writeSortIndex(edit, table, { id: row.id, sortIndex });
+  }
+}
+
+/** Keeps the order if either record has been deleted meanwhile, as a sync can do during a drag. */
+export async function moveRecord(
+  edit: Edit,
+  table: OrderedTable,
+  { id, side, targetId }: Move,
+): Promise<void> {
+  const [target] = await edit.orm
+    .select({ id: table.id, sortIndex: table.sortIndex })
+    .from(table)
+    .where(matchLiveRecords(table, eq(table.id, targetId)));
+  if (!target || targetId === id) {
     return;
   }
 
-  const insertionIndex = move.side === "after" ? targetIndex + 1 : targetIndex;
-  for (const { id, sortIndex } of assignSortIndexes(otherRows, move.id, insertionIndex)) {
-    await edit.orm
-      .update(table)
-      .set({ sortIndex, ...stampUpdate(edit, table) })
-      .where(matchLiveRecords(table, eq(table.id, id)));
+  const [neighbor] = await selectNeighbors(edit, table, {
+    row: target,
+    side,
+    skippedId: id,
+    limit: 1,
+  });
+  const [previous, next] = side === "after" ? [target, neighbor] : [neighbor, target];
+  const sortIndex = chooseSortIndex(previous, next);
+  await writeSortIndex(edit, table, { id, sortIndex });
+  if (next && next.sortIndex <= sortIndex) {
+    await shiftRows(edit, table, next, { id, sortIndex });
   }
 }
 

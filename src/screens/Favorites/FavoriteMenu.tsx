@@ -9,6 +9,7 @@ import { BottomSheet, Card, MenuRow } from "@/components/ui";
 import { useRemoveFavorite, useSetFavoriteCategory } from "@/hooks/useFavorites";
 import { useShareSong } from "@/hooks/useShareSong";
 import { useSong } from "@/hooks/useSong";
+import type { CategorySummary } from "@/storage/categories";
 import type { FavoriteSummary } from "@/storage/favorites";
 
 interface FavoriteMenuProps {
@@ -29,14 +30,18 @@ export function FavoriteMenu({ favorite, onClose }: FavoriteMenuProps): ReactEle
     onClose();
   }
 
+  function moveToCategory(category: CategorySummary | null): void {
+    if ((category?.id ?? null) !== favorite.categoryId) {
+      setCategory(category);
+    }
+    onClose();
+  }
+
   if (isPickerOpen) {
     return (
-      <CategoryPicker
-        title={t("menu.move")}
-        selectedId={favorite.categoryId}
-        onSelect={setCategory}
-        onClose={onClose}
-      />
+      <BottomSheet title={t("menu.move")} subtitle={favorite.title} onClose={onClose}>
+        <CategoryPicker selectedId={favorite.categoryId} onSelect={moveToCategory} />
+      </BottomSheet>
     );
   }
   return (

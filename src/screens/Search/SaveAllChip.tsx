@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { CategoryPicker } from "@/components/CategoryPicker";
-import { Chip, Text } from "@/components/ui";
+import { BottomSheet, Chip, Text } from "@/components/ui";
+import type { CategorySummary } from "@/storage/categories";
 import { CONTROL_HEIGHTS, SPACING, useTheme } from "@/themes";
 
 import type { SaveAllState } from "./useSaveAll";
@@ -17,6 +18,11 @@ export function SaveAllChip({ songRefs, progress, saveSongs }: SaveAllChipProps)
   const { t } = useTranslation("search");
   const { colors } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function saveToCategory(category: CategorySummary | null): void {
+    setIsPickerOpen(false);
+    saveSongs({ songRefs, categoryId: category?.id ?? null });
+  }
 
   if (progress) {
     const progressLabel = t("saveAll.progress", progress);
@@ -41,11 +47,12 @@ export function SaveAllChip({ songRefs, progress, saveSongs }: SaveAllChipProps)
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
-        <CategoryPicker
+        <BottomSheet
           title={t("saveAll.pickerTitle", { count: songRefs.length })}
-          onSelect={(category) => saveSongs({ songRefs, categoryId: category?.id ?? null })}
           onClose={() => setIsPickerOpen(false)}
-        />
+        >
+          <CategoryPicker onSelect={saveToCategory} />
+        </BottomSheet>
       )}
     </>
   );

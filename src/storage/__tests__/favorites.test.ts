@@ -61,6 +61,12 @@ describe("adding", () => {
     expect(await listTitles()).toEqual(["C", "B", "A"]);
   });
 
+  test("stores more songs than one statement has parameters for", async () => {
+    await addTitles(...Array.from({ length: 2000 }, (_, index) => `Reel ${index}`));
+
+    expect(await listTitles({ limit: 3000 })).toHaveLength(2000);
+  });
+
   test("skips songs that are saved already", async () => {
     await addTitles("A");
 
@@ -151,6 +157,18 @@ describe("moving", () => {
     }
 
     expect(await listTitles()).toEqual(["A", "C", "B", "D"]);
+  });
+
+  test("works among equal sort indexes, as two devices can leave them", async () => {
+    await addTitles("A", "B", "C", "D");
+    await database.write({ recordTypes: [], isLocalEdit: false }, (orm) =>
+      orm.update(favorites).set({ sortIndex: 7 }),
+    );
+    const [first, second, third, fourth] = await listTitles();
+
+    await moveTitle(fourth, "after", first);
+
+    expect(await listTitles()).toEqual([first, fourth, second, third]);
   });
 
   test("inside a category leaves the other songs' order alone", async () => {

@@ -1,3 +1,5 @@
+import { getTableColumns, sql } from "drizzle-orm";
+
 import type { Song } from "@/lib/songs";
 import type { Database } from "@/storage/database";
 import { getNextSortIndex, moveRecord, SORT_INDEX_GAP, type Move } from "@/storage/ordering";
@@ -14,15 +16,34 @@ import { favorites } from "@/storage/schema";
 import { buildCachedColumns, matchFavorite, selectFavorite, type Favorite } from "./cache";
 import { selectSavedSongRefs } from "./list";
 
-async function upsertFavorite(edit: Edit, { song, ...columns }: Favorite): Promise<void> {
-  const payload = { ...columns, ...buildCachedColumns(song), songRef: song.songRef };
-  await edit.orm
-    .insert(favorites)
-    .values({ id: deriveRecordId("favorites", song.songRef), ...payload, ...stampInsert(edit) })
-    .onConflictDoUpdate({
-      target: favorites.id,
-      set: { ...payload, ...stampUpdate(edit, favorites) },
-    });
+/** Keeps a statement under SQLite's limit of 32,766 parameters. */
+const MAX_ROWS_PER_INSERT = 500;
+
+/** In an upsert, takes every column from the row that was to be inserted. */
+const INSERTED_COLUMNS = Object.fromEntries(
+  Object.entries(getTableColumns(favorites)).map(([name, column]) => [
+    name,
+    sql`excluded.${sql.identifier(column.name)}`,
+  ]),
+);
+
+async function upsertFavorites(edit: Edit, newFavorites: Favorite[]): Promise<void> {
+  const rows = newFavorites.map(({ song, ...columns }) => ({
+    ...columns,
+    ...buildCachedColumns(song),
+    ...stampInsert(edit),
+    id: deriveRecordId("favorites", song.songRef),
+    songRef: song.songRef,
+  }));
+  for (let start = 0; start < rows.length; start += MAX_ROWS_PER_INSERT) {
+    await edit.orm
+      .insert(favorites)
+      .values(rows.slice(start, start + MAX_ROWS_PER_INSERT))
+      .onConflictDoUpdate({
+        target: favorites.id,
+        set: { ...INSERTED_COLUMNS, ...stampUpdate(edit, favorites) },
+      });
+  }
 }
 
 /** Appends those of `songs` that are not favorites yet, and returns how many it added. */
@@ -39,15 +60,14 @@ export function addFavorites(
     const newSongs = songs.filter((song) => !savedSongRefs.includes(song.songRef));
     const firstSortIndex = await getNextSortIndex(edit, favorites);
 
-    for (const [index, song] of newSongs.entries()) {
-      await upsertFavorite(edit, {
-        song,
-        categoryId,
-        sortIndex: firstSortIndex + index * SORT_INDEX_GAP,
-        addedAt: edit.time,
-        isRemovedFromCatalog: false,
-      });
-    }
+    const newFavorites = newSongs.map((song, index) => ({
+      song,
+      categoryId,
+      sortIndex: firstSortIndex + index * SORT_INDEX_GAP,
+      addedAt: edit.time,
+      isRemovedFromCatalog: false,
+    }));
+    await upsertFavorites(edit, newFavorites);
     return newSongs.length;
   });
 }
@@ -62,7 +82,7 @@ export function removeFavorite(database: Database, songRef: string): Promise<Fav
 }
 
 export function restoreFavorite(database: Database, favorite: Favorite): Promise<void> {
-  return editRecords(database, ["favorites"], (edit) => upsertFavorite(edit, favorite));
+  return editRecords(database, ["favorites"], (edit) => upsertFavorites(edit, [favorite]));
 }
 
 export async function setFavoriteCategory(

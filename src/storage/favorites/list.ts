@@ -75,11 +75,12 @@ export async function countFavorites(
 
 export async function selectSavedSongRefs(orm: Orm, songRefs: string[]): Promise<string[]> {
   const ids = songRefs.map((songRef) => deriveRecordId("favorites", songRef));
+  // With a condition on `deleted`, SQLite would scan all live rows and not use the primary key.
   const rows = await orm
-    .select({ songRef: favorites.songRef })
+    .select({ songRef: favorites.songRef, deleted: favorites.deleted })
     .from(favorites)
-    .where(matchLiveRecords(favorites, inArray(favorites.id, ids)));
-  return rows.map((row) => row.songRef);
+    .where(inArray(favorites.id, ids));
+  return rows.filter((row) => !row.deleted).map((row) => row.songRef);
 }
 
 /** Returns those of `songRefs` that are favorites. */
