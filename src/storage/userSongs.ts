@@ -11,6 +11,8 @@ import { matchFilterText } from "./textFilter";
 import { updateUserSongReferences } from "./userSongReferences";
 
 const SONG_AND_REFERENCE_TYPES: RecordType[] = ["userSongs", "favorites", "history"];
+/** Stays far below the number of parameters that SQLite allows in a statement. */
+const ROW_COUNT_PER_INSERT = 50;
 
 type UserSongRow = typeof userSongs.$inferSelect;
 
@@ -76,15 +78,16 @@ export async function getUserSong(database: Database, id: string): Promise<Song 
 /** Stores all of `songs` or none, and returns their ids. */
 export function createUserSongs(database: Database, songs: UserSongFields[]): Promise<string[]> {
   return editRecords(database, ["userSongs"], async (edit) => {
-    const ids: string[] = [];
-    for (const fields of songs) {
-      const id = database.generateUuid();
-      await edit.orm
-        .insert(userSongs)
-        .values({ ...buildPayload(fields), id, createdAt: edit.time, ...stampInsert(edit) });
-      ids.push(id);
+    const rows = songs.map((fields) => ({
+      ...buildPayload(fields),
+      ...stampInsert(edit),
+      id: database.generateUuid(),
+      createdAt: edit.time,
+    }));
+    for (let index = 0; index < rows.length; index += ROW_COUNT_PER_INSERT) {
+      await edit.orm.insert(userSongs).values(rows.slice(index, index + ROW_COUNT_PER_INSERT));
     }
-    return ids;
+    return rows.map((row) => row.id);
   });
 }
 

@@ -1,17 +1,22 @@
-import { useState, type ReactElement, type RefObject } from "react";
+import { useMemo, useState, type ReactElement, type RefObject } from "react";
 import { StyleSheet } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
+import { useDebounce } from "use-debounce";
 
 import { useContentPadding } from "@/components/ui";
 import { SPACING } from "@/themes";
 
 import { BodyField } from "./BodyField";
 import { ChordBar } from "./ChordBar";
+import { suggestChords } from "./chordSuggestions";
 import { useBodyInput } from "./useBodyInput";
 import type { SongEditor } from "./useSongEditor";
+
+/** Avoids parsing on each keystroke, and reordering the chords between consecutive taps. */
+const SUGGESTION_DEBOUNCE_MS = 800;
 
 interface WritingViewProps {
   editor: SongEditor;
@@ -31,9 +36,12 @@ export function WritingView({
 }: WritingViewProps): ReactElement {
   const contentPadding = useContentPadding();
   const [chordBarHeight, setChordBarHeight] = useState(0);
-  const { inputProps, editAtCaret } = useBodyInput(editor.fields.body, (body) =>
-    editor.changeField("body", body),
+  const { body, key } = editor.fields;
+  const { inputProps, editAtCaret } = useBodyInput(body, (text) =>
+    editor.changeField("body", text),
   );
+  const [debouncedBody] = useDebounce(body, SUGGESTION_DEBOUNCE_MS);
+  const symbols = useMemo(() => suggestChords(debouncedBody, key), [debouncedBody, key]);
 
   return (
     <>
@@ -51,7 +59,7 @@ export function WritingView({
         <BodyField {...inputProps} onFocus={onFocusBody} />
       </KeyboardAwareScrollView>
       {hasChordBar && (
-        <ChordBar fields={editor.fields} onEdit={editAtCaret} onHeightChange={setChordBarHeight} />
+        <ChordBar symbols={symbols} onEdit={editAtCaret} onHeightChange={setChordBarHeight} />
       )}
     </>
   );

@@ -3,6 +3,8 @@ export interface TextWithCaret {
   caretIndex: number;
 }
 
+export type CaretEdit = (input: TextWithCaret) => TextWithCaret;
+
 /** Returns the index after the closing bracket, or null if the caret is not between brackets. */
 function findBracketEnd({ text, caretIndex }: TextWithCaret): number | null {
   const textBefore = text.slice(0, caretIndex);

@@ -85,6 +85,7 @@ test("the preview finds the chords of a pasted sheet", async () => {
   await renderNewSong();
   await typeText(BODY_LABEL, "G     D7\r\nRow on home");
 
+  // On iOS the segments are native views, which a role query cannot reach.
   fireEvent(screen.UNSAFE_getByProps({ selectedValue: "write" }), "select", "preview");
 
   expect(await screen.findByRole("button", { name: "D7" })).toBeOnTheScreen();
