@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
@@ -16,11 +16,7 @@ interface ChordBarProps {
   onHeightChange: (height: number) => void;
 }
 
-export const ChordBar = memo(function ChordBar({
-  symbols,
-  onEdit,
-  onHeightChange,
-}: ChordBarProps): ReactElement {
+export function ChordBar({ symbols, onEdit, onHeightChange }: ChordBarProps): ReactElement {
   const { t } = useTranslation("mySongs");
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -51,7 +47,7 @@ export const ChordBar = memo(function ChordBar({
       </View>
     </KeyboardStickyView>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   bar: { backgroundColor: colors.background },

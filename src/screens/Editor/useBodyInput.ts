@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState, type Ref } from "react";
+import { useRef, useState, type Ref } from "react";
 import type { TextInput, TextInputProps } from "react-native";
 
 import type { CaretEdit } from "./chordInsertion";
@@ -7,7 +7,6 @@ export type BodyInputProps = TextInputProps & { ref: Ref<TextInput> };
 
 interface BodyInput {
   inputProps: BodyInputProps;
-  /** Stable, so that a keystroke does not render the chord bar. */
   editAtCaret: (edit: CaretEdit) => void;
 }
 
@@ -16,23 +15,6 @@ export function useBodyInput(body: string, onChangeBody: (body: string) => void)
   const caretIndexRef = useRef(body.length);
   // Set only until the next input event, since a selection that stays controlled lags typing.
   const [selection, setSelection] = useState<TextInputProps["selection"]>();
-  const latestArgumentsRef = useRef({ body, onChangeBody });
-
-  useLayoutEffect(() => {
-    latestArgumentsRef.current = { body, onChangeBody };
-  });
-
-  const editAtCaret = useCallback((edit: CaretEdit) => {
-    const latest = latestArgumentsRef.current;
-    const { text, caretIndex } = edit({
-      text: latest.body,
-      caretIndex: Math.min(caretIndexRef.current, latest.body.length),
-    });
-    inputRef.current?.focus();
-    caretIndexRef.current = caretIndex;
-    setSelection({ start: caretIndex, end: caretIndex });
-    latest.onChangeBody(text);
-  }, []);
 
   return {
     inputProps: {
@@ -48,6 +30,15 @@ export function useBodyInput(body: string, onChangeBody: (body: string) => void)
         caretIndexRef.current = nativeEvent.selection.start;
       },
     },
-    editAtCaret,
+    editAtCaret(edit) {
+      const { text, caretIndex } = edit({
+        text: body,
+        caretIndex: Math.min(caretIndexRef.current, body.length),
+      });
+      inputRef.current?.focus();
+      caretIndexRef.current = caretIndex;
+      setSelection({ start: caretIndex, end: caretIndex });
+      onChangeBody(text);
+    },
   };
 }
