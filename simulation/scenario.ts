@@ -34,7 +34,11 @@ async function runRound(actors: Actor[], random: SeededRandom): Promise<void> {
   for (let step = 0; step < STEP_COUNT_PER_ROUND; step += 1) {
     await random.drawItem(actors)?.runRandomStep();
   }
-  await Promise.all(actors.map((actor) => actor.signInOrSync()));
+  // An address has one live code, so its devices sign in one at a time.
+  for (const actor of actors.filter(({ device }) => !device.isSignedIn)) {
+    await actor.signInOrSync();
+  }
+  await Promise.all(actors.map(({ device }) => device.sync()));
 }
 
 async function syncAllDevices(actors: Actor[]): Promise<void> {
