@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, sql, type Column, type SQL } from "drizzle-orm";
 
 import { USER_SONG_REF_PREFIX } from "@/lib/songs";
 
@@ -7,6 +7,12 @@ import { favorites, history, userSongs } from "./schema";
 
 const userSongRef = sql<string>`${USER_SONG_REF_PREFIX} || ${userSongs.id}`;
 const userSongArtist = sql<string>`coalesce(${userSongs.artist}, '')`;
+
+/** The comparison of ids lets SQLite use the primary key instead of scanning the songs. */
+function matchUserSong(songRef: Column): SQL | undefined {
+  const songId = sql`substr(${songRef}, ${USER_SONG_REF_PREFIX.length + 1})`;
+  return and(eq(userSongs.id, songId), eq(songRef, userSongRef));
+}
 
 /**
  * Makes the favorites and history entries of own songs follow those songs. Runs after an own song
@@ -29,10 +35,10 @@ export async function updateUserSongReferences(edit: Edit): Promise<void> {
       artistKey: userSongs.artistKey,
     })
     .from(userSongs)
-    .where(matchLiveRecords(favorites, eq(favorites.songRef, userSongRef)));
+    .where(matchLiveRecords(favorites, matchUserSong(favorites.songRef)));
   await edit.orm
     .update(history)
     .set({ title: userSongs.title, artist: userSongArtist })
     .from(userSongs)
-    .where(matchLiveRecords(history, eq(history.songRef, userSongRef)));
+    .where(matchLiveRecords(history, matchUserSong(history.songRef)));
 }
