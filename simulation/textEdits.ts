@@ -6,7 +6,7 @@ import {
   deleteUserSong,
   getUserSong,
   listUserSongs,
-  updateUserSong,
+  saveUserSong,
 } from "@/storage/userSongs";
 
 import { drawSong, type EditContext, type RandomEdit } from "./edits";
@@ -53,7 +53,7 @@ async function openSongEditor(context: EditContext): Promise<RandomEdit> {
   return (saveContext) => {
     const artist = `Band ${saveContext.log.editCount}`;
     const fields = { title: song.title, artist, key: "G", body: typeLine(saveContext, song.body) };
-    return updateUserSong(saveContext.database, {
+    return saveUserSong(saveContext.database, {
       id: song.id,
       fields,
       songUpdatedAt: song.updatedAt,

@@ -6,19 +6,10 @@
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { Spelling } from "@/lib/chords";
+import type { PinnedVoicing } from "@/lib/diagrams";
 import { SONG_TYPES } from "@/lib/songs";
-import type { Instrument } from "@/lib/voicings";
 
 export const DEFAULT_SCROLL_SPEED = 2;
-
-export interface PinnedVoicing {
-  symbol: string;
-  instrument: Instrument;
-  /** Null for piano. */
-  tuningId: string | null;
-  /** The voicing's frets, or its MIDI keys. */
-  positions: number[];
-}
 
 export const syncColumns = {
   id: text().primaryKey(),

@@ -95,7 +95,7 @@ export function createUserSongs(database: Database, songs: UserSongFields[]): Pr
  * Stores the draft as the song's new version and deletes the draft. This also creates a new song,
  * and restores one that another device deleted during the edit.
  */
-export function updateUserSong(
+export function saveUserSong(
   database: Database,
   { id, fields, songUpdatedAt }: SongDraft,
 ): Promise<void> {

@@ -4,7 +4,7 @@ import { useAutosave } from "@/hooks/useAutosave";
 import { useDatabaseMutation, type DatabaseMutation } from "@/hooks/useDatabase";
 import { useDeleteSongDraft, useWriteSongDraft } from "@/hooks/useSongDraft";
 import type { SongFieldName, UserSongFields } from "@/lib/songs/validation";
-import { deleteUserSong, updateUserSong } from "@/storage/userSongs";
+import { deleteUserSong, saveUserSong } from "@/storage/userSongs";
 
 import { useDraftState, type EditorNotice, type EditorSource } from "./useDraftState";
 
@@ -26,7 +26,7 @@ export function useSongEditor(source: EditorSource): SongEditor {
   const phaseRef = useRef<"editing" | "writing" | "ended">("editing");
   const draftWrite = useWriteSongDraft();
   const draftDeletion = useDeleteSongDraft();
-  const songUpdate = useDatabaseMutation(updateUserSong);
+  const songUpdate = useDatabaseMutation(saveUserSong);
   const songDeletion = useDatabaseMutation(deleteUserSong);
   const scheduleDraftWrite = useAutosave(() =>
     hasChanges ? draftWrite.mutate(draft) : draftDeletion.mutate(draft.id),

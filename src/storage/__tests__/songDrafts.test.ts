@@ -1,7 +1,7 @@
 import { openTestDatabase } from "@testing/database";
 
 import { deleteSongDraft, getSongDraft, listSongDrafts, writeSongDraft } from "../songDrafts";
-import { deleteUserSong, listUserSongs, updateUserSong } from "../userSongs";
+import { deleteUserSong, listUserSongs, saveUserSong } from "../userSongs";
 
 const DRAFT = {
   id: "draft-id",
@@ -37,7 +37,7 @@ test("writing a draft schedules no sync", async () => {
 
 test.each([
   ["discarding it", () => deleteSongDraft(database, DRAFT.id)],
-  ["saving its song", () => updateUserSong(database, DRAFT)],
+  ["saving its song", () => saveUserSong(database, DRAFT)],
   ["deleting its song", () => deleteUserSong(database, DRAFT.id)],
 ])("%s deletes the draft", async (_action, runAction) => {
   await runAction();
@@ -46,7 +46,7 @@ test.each([
 });
 
 test("saving a new song's draft twice stores one song", async () => {
-  await Promise.all([updateUserSong(database, DRAFT), updateUserSong(database, DRAFT)]);
+  await Promise.all([saveUserSong(database, DRAFT), saveUserSong(database, DRAFT)]);
 
   expect(await listUserSongs(database)).toMatchObject([{ id: "draft-id", title: "Tide" }]);
 });

@@ -8,7 +8,7 @@ import {
   deleteUserSong,
   getUserSong,
   listUserSongs,
-  updateUserSong,
+  saveUserSong,
 } from "../userSongs";
 
 const FIELDS = { title: "Tide", artist: "", key: "C", body: "[C]la'); DROP TABLE user_songs; --" };
@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 function renameSong(title) {
-  return updateUserSong(database, {
+  return saveUserSong(database, {
     id,
     fields: { ...FIELDS, title },
     songUpdatedAt: song.updatedAt,
