@@ -21,6 +21,7 @@ def import_sheet(import_file, fetch_songs):
     [
         ("{artist: Gulls}", "artist", "Gulls"),
         ("{ ARTIST :\u00a0Grey\tGulls }", "artist", "Grey Gulls"),
+        ("{artist: Gulls {live}}", "artist", "Gulls {live}"),
         ("{artist Gulls}", "artist", "Gulls"),
         ("{meta: artist Gulls}", "artist", "Gulls"),
         ("{st:Gulls}", "artist", "Gulls"),

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import DateTime, ForeignKey, Index, SmallInteger, Text, text
+from sqlalchemy import DateTime, ForeignKey, Index, SmallInteger, Text
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -9,6 +9,7 @@ from fretleaf.extensions import Model
 # The last popularity rank of each search tier but the final one, which is unbounded.
 TIER_RANK_LIMITS = (16_000, 64_000, 256_000)
 TIERS = range(len(TIER_RANK_LIMITS) + 1)
+TIER_INDEX_NAMES = [f"ix_search_entries_tier_{tier}" for tier in TIERS]
 
 
 class Song(Model):
@@ -39,13 +40,8 @@ class SearchEntry(Model):
 
     __tablename__ = "search_entries"
     __table_args__ = tuple(
-        Index(
-            f"ix_search_entries_tier_{tier}",
-            "terms",
-            postgresql_using="gin",
-            postgresql_where=text(f"tier = {tier}"),
-        )
-        for tier in TIERS
+        Index(name, "terms", postgresql_using="gin", postgresql_where=f"tier = {tier}")
+        for tier, name in enumerate(TIER_INDEX_NAMES)
     )
 
     id: Mapped[str] = mapped_column(ForeignKey(Song.id, ondelete="CASCADE"), primary_key=True)

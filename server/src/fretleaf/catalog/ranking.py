@@ -3,9 +3,10 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import Connection, case, func, select, text, update
+from sqlalchemy import Connection, case, cast, func, select, text, update
+from sqlalchemy.dialects.postgresql import REGCLASS
 
-from fretleaf.catalog.models import TIER_RANK_LIMITS, TIERS, SearchEntry
+from fretleaf.catalog.models import TIER_INDEX_NAMES, TIER_RANK_LIMITS, TIERS, SearchEntry
 from fretleaf.database import get_maintenance_engine
 
 # An arbitrary number that names the PostgreSQL advisory lock.
@@ -21,6 +22,12 @@ def lock_catalog() -> Iterator[Connection]:
         connection.execute(select(func.pg_advisory_lock(CATALOG_LOCK_KEY)))
         connection.execute(select(func.set_config("work_mem", WORK_MEMORY, False)))
         yield connection
+
+
+def merge_pending_lists(connection: Connection) -> None:
+    """GIN appends new terms to an unsorted list, which every search scans until it is merged."""
+    for index_name in TIER_INDEX_NAMES:
+        connection.execute(select(func.gin_clean_pending_list(cast(index_name, REGCLASS))))
 
 
 def rank_catalog() -> None:
@@ -42,6 +49,6 @@ def update_tiers(connection: Connection) -> None:
         .values(tier=ranked.c.new_tier)
     )
     connection.commit()
-    # Merges each GIN index's pending list, which every search would otherwise scan.
+    # Drops the moved rows' old index entries, and merges the pending lists.
     connection.execution_options(isolation_level="AUTOCOMMIT")
     connection.execute(text("VACUUM (ANALYZE) search_entries, search_words"))

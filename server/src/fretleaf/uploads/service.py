@@ -28,9 +28,12 @@ def create_upload(file: FileStorage) -> Upload:
     upload = Upload(id=uuid4(), file_name=file.filename)
     db.session.add(upload)
     db.session.commit()
-    store_file(upload, file)
     try:
+        store_file(upload, file)
         import_upload.delay(upload.id)
+    except OSError:
+        delete_upload(upload)
+        raise
     except BrokerError as error:
         delete_upload(upload)
         raise ImportQueueUnavailableError("The import queue is unavailable.") from error
@@ -51,6 +54,6 @@ def store_file(upload: Upload, file: FileStorage) -> None:
 
 
 def delete_upload(upload: Upload) -> None:
-    shutil.rmtree(get_upload_directory(upload))
+    shutil.rmtree(get_upload_directory(upload), ignore_errors=True)
     db.session.delete(upload)
     db.session.commit()

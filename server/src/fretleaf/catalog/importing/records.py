@@ -73,6 +73,9 @@ class ImportCounts:
     refused_count: int = 0
     skipped_count: int = 0
 
+    def has_songs(self) -> bool:
+        return any((self.added_count, self.updated_count, self.unchanged_count, self.refused_count))
+
     def __str__(self) -> str:
         return (
             f"{self.added_count:,} added, {self.updated_count:,} updated, "

@@ -16,7 +16,7 @@ from fretleaf.catalog.importing.records import (
     Source,
 )
 from fretleaf.catalog.importing.writer import write_songs
-from fretleaf.catalog.ranking import lock_catalog, update_tiers
+from fretleaf.catalog.ranking import lock_catalog, merge_pending_lists, update_tiers
 
 # In PostgreSQL rather than in a set, so that memory does not grow with the source.
 imported_ids = Table(
@@ -41,7 +41,7 @@ class CatalogImport:
             for batch in read_batches(self.source):
                 self.store_batch(connection, batch)
                 self.report_progress(self.counts)
-            if self.counts == ImportCounts(skipped_count=self.counts.skipped_count):
+            if not self.counts.has_songs():
                 raise InvalidSourceError(f"{self.source.name} holds no songs.")
             update_tiers(connection)
         return self.counts
@@ -50,6 +50,7 @@ class CatalogImport:
         for rejection in batch.rejections:
             self.reject_row(rejection)
         write_songs(connection, self.identify_songs(connection, batch.songs), self.counts)
+        merge_pending_lists(connection)
         connection.commit()
 
     def identify_songs(

@@ -9,7 +9,9 @@ from fretleaf.catalog.importing.notation import has_notation
 from fretleaf.catalog.importing.records import Location, Rejection, SourceRow
 from fretleaf.catalog.importing.text import normalize_newlines
 
-DIRECTIVE = re.compile(r"\{\s*+(\w++)[\s:]++([^{}\n]++)\}")
+BRACELESS_TEXT = r"[^{}\n]++"
+DIRECTIVE_VALUE = rf"(?:{BRACELESS_TEXT}|\{{{BRACELESS_TEXT}\}})++"
+DIRECTIVE = re.compile(rf"\{{\s*+(\w++)[\s:]++({DIRECTIVE_VALUE})\}}")
 META_VALUE = re.compile(r"(\w++)[\s:=]++(.+)")
 NEW_SONG_DIRECTIVE = re.compile(r"\s*\{\s*(?:new_song|ns)\b[^{}]*\}\s*", re.IGNORECASE)
 COMMENT_LINE = re.compile(r"^#.*", re.MULTILINE)

@@ -36,6 +36,7 @@ def write_songs(
             counts.updated_count += 1
         else:
             counts.unchanged_count += 1
+            # A moved file is written again, to record its new origin.
             if song.origin_hash == stored_song.origin_hash:
                 continue
         song_rows.append(build_song_row(song_id, song, stored_song))
