@@ -15,7 +15,7 @@ function formatGap(previous: PositionedChord | undefined, chord: PositionedChord
 
 /**
  * A chord line above lyrics or a staff. The chords are one run of text with buttons behind it:
- * Android rounds glyph widths to pixels, so chords positioned in points would leave their syllables.
+ * Android rounds glyph widths to pixels, so chords positioned in points would be misaligned.
  */
 export function MonospaceRow({
   row,
@@ -36,6 +36,7 @@ export function MonospaceRow({
             key={index}
             role="button"
             accessibilityLabel={label}
+            hitSlop={{ top: rowGap, bottom: text === "" ? rowGap : 0 }}
             onPress={() => onPressChord(symbol)}
             style={({ pressed }) => [
               styles.target,

@@ -1,5 +1,5 @@
-import { useMemo, type ReactElement } from "react";
-import { ScrollView, type ScrollViewProps } from "react-native";
+import { useMemo, type ComponentPropsWithRef, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { clamp, useSharedValue } from "react-native-reanimated";
 
@@ -9,29 +9,40 @@ import { FONT_SIZE_RANGE } from "@/lib/limits";
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /** A scroll view on which a pinch changes the sheet font size. */
-export function PinchScrollView(props: ScrollViewProps): ReactElement {
+export function PinchScrollView(props: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
   const { fontSize } = useSettings();
   const updateSettings = useUpdateSettings();
   const initialFontSize = useSharedValue(fontSize);
 
-  const gesture = useMemo(() => {
-    const pinch = Gesture.Pinch()
-      .runOnJS(true)
-      .onStart(() => initialFontSize.set(fontSize))
-      .onUpdate(({ scale }) => {
-        const { min, max } = FONT_SIZE_RANGE;
-        const scaledSize = clamp(Math.round(initialFontSize.get() * scale), min, max);
-        if (scaledSize !== fontSize) {
-          updateSettings({ fontSize: scaledSize });
-        }
-      });
-    // Without the native gesture, a scroll begun by the first finger would cancel the pinch.
-    return Gesture.Simultaneous(pinch, Gesture.Native());
-  }, [fontSize, initialFontSize, updateSettings]);
+  const scrollGesture = useMemo(() => Gesture.Native(), []);
+  const pinchGesture = useMemo(
+    () =>
+      Gesture.Pinch()
+        .runOnJS(true)
+        // Otherwise a scroll begun by the first finger would cancel the pinch.
+        .simultaneousWithExternalGesture(scrollGesture)
+        .onStart(() => initialFontSize.set(fontSize))
+        .onUpdate(({ scale }) => {
+          const { min, max } = FONT_SIZE_RANGE;
+          const scaledSize = clamp(Math.round(initialFontSize.get() * scale), min, max);
+          if (scaledSize !== fontSize) {
+            updateSettings({ fontSize: scaledSize });
+          }
+        }),
+    [scrollGesture, fontSize, initialFontSize, updateSettings],
+  );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <ScrollView scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS} {...props} />
+    <GestureDetector gesture={pinchGesture} touchAction="pan-y">
+      <View style={styles.container}>
+        <GestureDetector gesture={scrollGesture}>
+          <ScrollView scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS} {...props} />
+        </GestureDetector>
+      </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -1,13 +1,5 @@
 import { FlashList, type FlashListProps, type ListRenderItem } from "@shopify/flash-list";
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type RefObject,
-} from "react";
+import { useCallback, useMemo, useRef, useState, type ReactElement, type RefObject } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useContentPadding, usePageWidth } from "@/components/ui";
@@ -17,6 +9,7 @@ import { PAGE_MARGIN } from "@/themes";
 import { useSheetMetrics } from "./metrics";
 import { PinchScrollView } from "./PinchScrollView";
 import { Row } from "./Row";
+import { RowCell } from "./RowCell";
 import { useReadingPosition, type SheetList } from "./useReadingPosition";
 
 export type { SheetList };
@@ -42,8 +35,15 @@ interface SheetBodyProps extends SheetScrollProps {
   bottomInset?: number;
 }
 
-function getRowKind(row: SheetRow): string {
-  return row.kind;
+/** Rows of one type have about one height, from which the list estimates those not yet rendered. */
+function getRowType(row: SheetRow): string {
+  if (row.kind !== "pair") {
+    return row.kind;
+  }
+  if (row.chords.length === 0) {
+    return "lyrics";
+  }
+  return row.lyrics === "" ? "chords" : "pair";
 }
 
 /** A sheet as a virtualized list. It fills its parent, and has its own page margins. */
@@ -61,10 +61,11 @@ export function SheetBody({
   const { paddingBottom } = useContentPadding();
   const pageWidth = usePageWidth();
   const [measuredWidth, setMeasuredWidth] = useState(0);
+  // Not a deferred value: a discarded render would corrupt the layout that FlashList mutates.
+  const [maxRowCount, setMaxRowCount] = useState(INITIAL_ROW_COUNT);
 
   const textWidth = (measuredWidth || pageWidth) - 2 * PAGE_MARGIN;
   const columnCount = Math.floor(textWidth / metrics.columnWidth);
-  const maxRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const rows = useMemo(
     () => layoutSheet(sheet, columnCount, { maxRowCount }),
     [sheet, columnCount, maxRowCount],
@@ -86,11 +87,13 @@ export function SheetBody({
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        getItemType={getRowKind}
+        getItemType={getRowType}
+        CellRendererComponent={RowCell}
         renderScrollComponent={PinchScrollView}
         maintainVisibleContentPosition={NO_OFFSET_CORRECTION}
         ListHeaderComponent={header}
         contentContainerStyle={{ paddingBottom: paddingBottom + bottomInset }}
+        onLoad={() => setMaxRowCount(Infinity)}
         onScroll={recordPosition}
       />
     </View>

@@ -1,5 +1,5 @@
 import type { PositionedChord } from "@/lib/sheets";
-import { MIN_TOUCH_TARGET, PAGE_MARGIN } from "@/themes";
+import { MIN_TOUCH_TARGET, PAGE_MARGIN } from "@/themes/metrics";
 
 /** In points: how far a target extends on each side. The page margin clips the first one. */
 const MAX_EXTENSION = MIN_TOUCH_TARGET - PAGE_MARGIN;
