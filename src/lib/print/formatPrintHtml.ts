@@ -4,7 +4,7 @@ import { layoutSheet, listChordSymbols, type Sheet } from "@/lib/sheets";
 import { formatDiagram, type DiagramOptions } from "./formatDiagram";
 import { formatRow } from "./formatRow";
 import { escapeHtml, formatTextBlock } from "./html";
-import { formatStyleSheet, PRINT_COLUMN_COUNT } from "./styleSheet";
+import { formatStyleSheet, HALF_PAGE_COLUMN_COUNT, PAGE_COLUMN_COUNT } from "./styleSheet";
 
 interface PrintOptions {
   title: string;
@@ -15,11 +15,19 @@ interface PrintOptions {
   palette: Palette;
 }
 
+/** A sheet whose lines all fit half the page is set in two columns, for fewer page turns. */
+function formatBody(sheet: Sheet): string {
+  const rows = layoutSheet(sheet, PAGE_COLUMN_COUNT);
+  const halfPageRows = layoutSheet(sheet, HALF_PAGE_COLUMN_COUNT);
+  return halfPageRows.length === rows.length
+    ? `<main class="two-columns">${halfPageRows.map(formatRow).join("")}</main>`
+    : `<main>${rows.map(formatRow).join("")}</main>`;
+}
+
 /** Writes an arranged sheet, with a diagram of each chord, as a self-contained HTML document. */
 export function formatPrintHtml(sheet: Sheet, options: PrintOptions): string {
   const { title, artist, details, diagrams, palette } = options;
   const figures = listChordSymbols(sheet).map((symbol) => formatDiagram(symbol, diagrams, palette));
-  const rows = layoutSheet(sheet, PRINT_COLUMN_COUNT).map(formatRow);
 
   return `<!DOCTYPE html>
     <html>
@@ -35,7 +43,7 @@ export function formatPrintHtml(sheet: Sheet, options: PrintOptions): string {
           ${formatTextBlock("details", details.join(" · "))}
         </header>
         <section>${figures.join("")}</section>
-        <main>${rows.join("")}</main>
+        ${formatBody(sheet)}
       </body>
     </html>`;
 }

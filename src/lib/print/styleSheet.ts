@@ -3,7 +3,8 @@ import type { Palette } from "@/lib/diagrams";
 export const PAGE_MARGIN_PT = 42;
 
 /** At 10 pt a column is 6 pt wide, so a full line fits between the margins of A4 and Letter. */
-export const PRINT_COLUMN_COUNT = 80;
+export const PAGE_COLUMN_COUNT = 80;
+export const HALF_PAGE_COLUMN_COUNT = 40;
 
 /** Names system fonts only, because the print view on iOS cannot load the app's font files. */
 export function formatStyleSheet(palette: Palette): string {
@@ -27,6 +28,7 @@ export function formatStyleSheet(palette: Palette): string {
       font-variant-ligatures: none;
       white-space: pre;
     }
+    .two-columns { columns: 2; column-gap: 18pt; column-fill: auto; }
     .row { break-inside: avoid; }
     .blank { height: 10pt; }
     .tab { padding-bottom: 8pt; }
