@@ -45,10 +45,18 @@ export function useMicrophoneStream({ isOpen, onSamples, onError }: MicrophoneSt
     if (!isOpen) {
       return;
     }
+    let isCancelled = false;
     const opening = microphone
       .openStream((samples) => handleSamples(samples))
-      .catch(() => handleError());
-    // A stream that is still opening is closed as soon as it has opened.
-    return () => void opening.then((closeStream) => closeStream?.());
+      .catch(() => {
+        if (!isCancelled) {
+          handleError();
+        }
+      });
+    return () => {
+      isCancelled = true;
+      // A stream that is still opening is closed as soon as it has opened.
+      void opening.then((closeStream) => closeStream?.());
+    };
   }, [isOpen, microphone]);
 }

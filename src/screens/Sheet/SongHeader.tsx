@@ -7,43 +7,55 @@ import { StyleSheet, View } from "react-native";
 
 import { ChordStrip } from "@/components/ChordStrip";
 import { Banner, Chip, IconButton, Text } from "@/components/ui";
-import { listCapoDetails, type SongArrangement } from "@/hooks/useArrangement";
+import {
+  listArrangementDetails,
+  listCapoDetails,
+  type SongArrangement,
+} from "@/hooks/useArrangement";
 import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
 import type { SongVoicings } from "@/lib/diagrams";
 import { listChordSymbols } from "@/lib/sheets";
 import type { Song } from "@/lib/songs";
 import { PAGE_MARGIN, SPACING } from "@/themes";
 
-interface ArrangementChipsProps {
+interface ChordOptionsProps {
   arrangement: SongArrangement;
   onOpenPicker: (picker: "key" | "capo") => void;
 }
 
-function ArrangementChips({ arrangement, onOpenPicker }: ArrangementChipsProps): ReactElement {
+function ChordOptions({ arrangement, onOpenPicker }: ChordOptionsProps): ReactElement {
   const { t } = useTranslation("sheet");
+  const { showsChordStrip } = useSettings();
+  const updateSettings = useUpdateSettings();
   const { soundingKey, options } = arrangement;
   const capoLabel = listCapoDetails(arrangement).join(" · ") || t("capo.none");
 
-  // A sheet without a key has no chords, so another capo position would change nothing in it.
-  if (soundingKey === null) {
-    return <Text variant="control">{capoLabel}</Text>;
-  }
   return (
-    <View style={styles.chips}>
-      <Chip
-        label={t("key.label")}
-        value={soundingKey}
-        trailingIcon={ChevronDown}
-        onPress={() => onOpenPicker("key")}
+    <View style={styles.options}>
+      <View style={styles.chips}>
+        {soundingKey !== null && (
+          <Chip
+            label={t("key.label")}
+            value={soundingKey}
+            trailingIcon={ChevronDown}
+            onPress={() => onOpenPicker("key")}
+          />
+        )}
+        {options.supportsCapo && (
+          <Chip label={capoLabel} trailingIcon={ChevronDown} onPress={() => onOpenPicker("capo")} />
+        )}
+      </View>
+      <IconButton
+        icon={Grid}
+        color={showsChordStrip ? "accent" : "labelSecondary"}
+        accessibilityLabel={t(showsChordStrip ? "strip.hide" : "strip.show")}
+        onPress={() => updateSettings({ showsChordStrip: !showsChordStrip })}
       />
-      {options.supportsCapo && (
-        <Chip label={capoLabel} trailingIcon={ChevronDown} onPress={() => onOpenPicker("capo")} />
-      )}
     </View>
   );
 }
 
-interface SongHeaderProps extends ArrangementChipsProps {
+interface SongHeaderProps extends ChordOptionsProps {
   song: Song;
   isRemovedFromCatalog: boolean;
   voicings: SongVoicings;
@@ -60,10 +72,10 @@ export function SongHeader({
 }: SongHeaderProps): ReactElement {
   const { t } = useTranslation("sheet");
   const { showsChordStrip } = useSettings();
-  const updateSettings = useUpdateSettings();
   const { sheet } = arrangement;
   const symbols = useMemo(() => listChordSymbols(sheet), [sheet]);
   const hasChords = symbols.length > 0;
+  const details = listArrangementDetails(arrangement).join(" · ");
 
   return (
     <View style={styles.header}>
@@ -75,19 +87,8 @@ export function SongHeader({
           {song.artist !== "" && <Text color="labelSecondary">{song.artist}</Text>}
         </View>
         {isRemovedFromCatalog && <Banner icon={Archive} message={t("removedFromCatalog")} />}
-        {(arrangement.soundingKey !== null || arrangement.capo > 0) && (
-          <View style={styles.options}>
-            <ArrangementChips arrangement={arrangement} onOpenPicker={onOpenPicker} />
-            {hasChords && (
-              <IconButton
-                icon={Grid}
-                color={showsChordStrip ? "accent" : "labelSecondary"}
-                accessibilityLabel={t(showsChordStrip ? "strip.hide" : "strip.show")}
-                onPress={() => updateSettings({ showsChordStrip: !showsChordStrip })}
-              />
-            )}
-          </View>
-        )}
+        {hasChords && <ChordOptions arrangement={arrangement} onOpenPicker={onOpenPicker} />}
+        {!hasChords && details !== "" && <Text variant="control">{details}</Text>}
         {sheet.lines.length === 0 && <Text color="labelSecondary">{t("emptyBody")}</Text>}
       </View>
       {hasChords && showsChordStrip && (

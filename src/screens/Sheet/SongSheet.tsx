@@ -14,9 +14,10 @@ import type { SongPrefs } from "@/storage/songPrefs";
 
 import { CapoPicker } from "./CapoPicker";
 import { ControlBar } from "./ControlBar";
-import { CONTROLS_CLEARANCE } from "./controlMetrics";
+import { CONTROLS_CLEARANCE, useHasInlineControls } from "./controlMetrics";
 import { KeyPicker } from "./KeyPicker";
 import { ShareMenu } from "./ShareMenu";
+import { SheetFooter } from "./SheetFooter";
 import { SongActions } from "./SongActions";
 import { SongHeader } from "./SongHeader";
 import { useAutoscroll } from "./useAutoscroll";
@@ -32,6 +33,7 @@ interface SongSheetProps {
 export function SongSheet({ song, isRemovedFromCatalog, prefs }: SongSheetProps): ReactElement {
   const navigation = useNavigation();
   const { instrument } = useSettings();
+  const hasInlineControls = useHasInlineControls();
   const [openMenu, setOpenMenu] = useState<"key" | "capo" | "share" | null>(null);
   const [diagramSymbol, setDiagramSymbol] = useState<string | null>(null);
 
@@ -61,12 +63,25 @@ export function SongSheet({ song, isRemovedFromCatalog, prefs }: SongSheetProps)
   }
 
   const arrangementProps = { arrangement, onChange: updatePrefs };
+  const controlBar = (
+    <ControlBar
+      {...arrangementProps}
+      scrollSpeed={prefs.scrollSpeed}
+      autoscroll={autoscroll}
+      isInline={hasInlineControls}
+    />
+  );
 
   return (
     <>
       <TitleBar
         onDismiss={navigation.goBack}
-        actions={<SongActions song={song} onShare={startSharing} onPrint={printSong} />}
+        actions={
+          <>
+            {hasInlineControls && controlBar}
+            <SongActions song={song} onShare={startSharing} onPrint={printSong} />
+          </>
+        }
       />
       <SheetBody
         {...autoscroll.scrollProps}
@@ -84,7 +99,9 @@ export function SongSheet({ song, isRemovedFromCatalog, prefs }: SongSheetProps)
           />
         }
       />
-      <ControlBar {...arrangementProps} scrollSpeed={prefs.scrollSpeed} autoscroll={autoscroll} />
+      <SheetFooter arrangement={arrangement} autoStopStatus={autoscroll.autoStopStatus}>
+        {!hasInlineControls && controlBar}
+      </SheetFooter>
       {openMenu === "key" && <KeyPicker {...arrangementProps} onClose={closeMenu} />}
       {openMenu === "capo" && <CapoPicker {...arrangementProps} onClose={closeMenu} />}
       {openMenu === "share" && <ShareMenu song={song} onClose={closeMenu} />}

@@ -19,6 +19,7 @@ import { TRANSPOSE_OFFSET_RANGE } from "@/lib/limits";
 import {
   CONTROL_HEIGHTS,
   createStylesHook,
+  ICON_SIZES,
   MAX_FIXED_CONTROL_FONT_SCALE,
   MIN_TOUCH_TARGET,
   RADII,
@@ -132,7 +133,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    width: MIN_TOUCH_TARGET,
+    width: CONTROL_HEIGHTS.compact + ICON_SIZES.sm,
     height: MIN_TOUCH_TARGET,
   },
 }));

@@ -4,7 +4,7 @@ import { WebView, type WebViewMessageEvent, type WebViewNavigation } from "react
 
 import type { VideoViewProps } from "@/services/types";
 
-/** The WebView opens an unlisted origin in the browser, so all are listed and then refused below. */
+/** The WebView opens an unlisted origin in the browser, so all are listed and refused below. */
 const ALL_ORIGINS = ["*"];
 
 export function VideoView({ embedUrl, onReady, onError }: VideoViewProps): ReactElement {
@@ -27,7 +27,7 @@ export function VideoView({ embedUrl, onReady, onError }: VideoViewProps): React
     <WebView
       source={{ uri: embedUrl }}
       originWhitelist={ALL_ORIGINS}
-      // Only iOS reports the player's own frame here; Android leaves `isTopFrame` undefined.
+      // Only iOS reports the player's own frame here.
       onShouldStartLoadWithRequest={(request) =>
         request.url === embedUrl || request.isTopFrame === false
       }

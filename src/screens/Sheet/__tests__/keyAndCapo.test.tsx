@@ -1,0 +1,46 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { pressButton } from "@testing/renderApp";
+import { renderSheet } from "@testing/renderSheet";
+
+const CAPO_SONG = { body: "{capo: 3}\n[G]Pull the [C]ropes [D]in" };
+
+test("G shapes with capo 3 sound in Bb", async () => {
+  await renderSheet(CAPO_SONG);
+
+  expect(screen.getByRole("button", { name: "Key Bb" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Capo 3 · G shapes" })).toBeOnTheScreen();
+});
+
+test("another capo position changes the shapes and keeps the key", async () => {
+  await renderSheet(CAPO_SONG);
+  await pressButton(/^Capo 3/);
+
+  await userEvent.press(screen.getByRole("radio", { name: /^Capo 1,/ }));
+
+  expect(await screen.findByLabelText("E")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Key Bb" })).toBeOnTheScreen();
+});
+
+test("the capo picker marks the easiest position", async () => {
+  await renderSheet({ key: "Ab", body: "[Ab]Pull [Db]the [Eb]ropes [Fm]in" });
+
+  await pressButton("No capo");
+
+  expect(screen.getByLabelText("Capo 1, Easiest · G shapes · no barre chords")).toBeOnTheScreen();
+});
+
+test("the piano shows the sounding chords and no capo", async () => {
+  await renderSheet(CAPO_SONG, { instrument: "piano" });
+
+  expect(screen.getByLabelText("Eb")).toBeOnTheScreen();
+  expect(screen.queryByText(/capo/i)).toBeNull();
+});
+
+test("choosing a key transposes by the shortest distance", async () => {
+  await renderSheet();
+  await pressButton("Key G");
+
+  await pressButton("E");
+
+  expect(await screen.findByLabelText("Transposed by −3")).toBeOnTheScreen();
+});
