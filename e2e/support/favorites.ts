@@ -31,7 +31,7 @@ export async function openFavoriteMenu(page: Page, rowIndex: number) {
 export async function submitCategoryName(page: Page, name: string) {
   const field = page.getByRole("textbox", { name: "Category name" });
   await field.fill(name);
-  await field.press("Enter");
+  await pressButton(page, /^(Create|Save)$/);
   await expect(field).toBeHidden();
 }
 

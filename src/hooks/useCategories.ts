@@ -6,6 +6,7 @@ import {
   createCategory,
   deleteCategory,
   listCategories,
+  listCategorySummaries,
   moveCategory,
   renameCategory,
   restoreCategory,
@@ -24,6 +25,14 @@ export function useCategories(): UseQueryResult<Category[]> {
     queryKey: [LIST_QUERY_NAME],
     recordTypes: ["categories", "favorites"],
     read: listCategories,
+  });
+}
+
+export function useCategorySummaries(): UseQueryResult<CategorySummary[]> {
+  return useDatabaseQuery({
+    queryKey: ["categorySummaries"],
+    recordTypes: ["categories"],
+    read: listCategorySummaries,
   });
 }
 

@@ -15,6 +15,17 @@ export interface Category extends CategorySummary {
   songCount: number;
 }
 
+/** As `listCategories`, without the song counts, which take longer as the songbook grows. */
+export function listCategorySummaries(database: Database): Promise<CategorySummary[]> {
+  return database.read((orm) =>
+    orm
+      .select({ id: categories.id, name: categories.name })
+      .from(categories)
+      .where(matchLiveRecords(categories))
+      .orderBy(categories.sortIndex, categories.id),
+  );
+}
+
 export function listCategories(database: Database): Promise<Category[]> {
   return database.read((orm) =>
     orm

@@ -1,10 +1,11 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { TextInput } from "react-native-gesture-handler";
 
 import { Button, Text, useTextInputProps } from "@/components/ui";
-import { useCategories, useSaveCategoryName } from "@/hooks/useCategories";
+import { useBottomSheetInputProps } from "@/components/ui/useBottomSheetInputProps";
+import { useCategorySummaries, useSaveCategoryName } from "@/hooks/useCategories";
 import { MAX_CATEGORY_NAME_LENGTH } from "@/lib/limits";
 import type { CategorySummary } from "@/storage/categories";
 import {
@@ -30,7 +31,8 @@ export function CategoryNameForm({ category, onSaved }: CategoryNameFormProps): 
   const { t } = useTranslation(["favorites", "common"]);
   const styles = useStyles();
   const textInputProps = useTextInputProps();
-  const { data: categories = [] } = useCategories();
+  const bottomSheetInputProps = useBottomSheetInputProps();
+  const { data: categories = [] } = useCategorySummaries();
   const saving = useSaveCategoryName(category?.id, onSaved);
   const [text, setText] = useState(category?.name ?? "");
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -54,17 +56,18 @@ export function CategoryNameForm({ category, onSaved }: CategoryNameFormProps): 
         <Text variant="sectionLabel" color="labelSecondary" style={styles.inset}>
           {t("categoryName.label")}
         </Text>
-        <BottomSheetTextInput
+        <TextInput
           autoFocus
           accessibilityLabel={t("categoryName.label")}
           placeholder={t("categoryName.placeholder")}
           enterKeyHint="done"
-          blurOnSubmit={false}
+          submitBehavior="submit"
           value={text}
           onChangeText={setText}
           onSubmitEditing={submitName}
           style={[styles.input, showsError && styles.invalidInput]}
           {...textInputProps}
+          {...bottomSheetInputProps}
         />
         {showsError && (
           <Text

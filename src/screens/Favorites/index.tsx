@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { SongbookError } from "@/components/SongbookError";
 import { SongFilterField } from "@/components/SongFilterField";
 import { Chip, ChipRow } from "@/components/ui";
-import { useCategories } from "@/hooks/useCategories";
+import { useCategorySummaries } from "@/hooks/useCategories";
 import { useFavoriteCount } from "@/hooks/useFavorites";
 import type { FavoriteSummary } from "@/storage/favorites";
 import { PAGE_MARGIN, SPACING } from "@/themes";
@@ -16,7 +16,7 @@ import { FavoritesEmptyState } from "./FavoritesEmptyState";
 
 export function FavoritesScreen(): ReactElement {
   const { t } = useTranslation("favorites");
-  const { data: categories = [], isError, refetch } = useCategories();
+  const { data: categories = [], isError, refetch } = useCategorySummaries();
   const { data: favoriteCount = 0 } = useFavoriteCount();
   const [selectedCategoryId, setSelectedCategoryId] = useState<string | null>(null);
   const [filterText, setFilterText] = useState("");
