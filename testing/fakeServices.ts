@@ -28,6 +28,7 @@ function createFakeMicrophone() {
     /** The listener of the open stream, or null while it is closed. */
     onSamples: null,
     requestPermission: jest.fn(async () => true),
+    openSystemSettings: jest.fn(),
     async openStream(onSamples) {
       microphone.onSamples = onSamples;
       return () => {

@@ -1,5 +1,3 @@
-import { Linking } from "react-native";
-
 import type { Microphone } from "@/services/types";
 
 const BUFFER_INTERVAL_MS = 100;
@@ -17,9 +15,6 @@ function stopCapture(stream: MediaStream): void {
 }
 
 export function createFakeMicrophone(): Microphone {
-  // The app offers the system settings after a denial, and react-native-web lacks this method.
-  Linking.openSettings = async () => alert("Allow the microphone in this site’s settings.");
-
   return {
     async requestPermission() {
       try {
@@ -29,6 +24,8 @@ export function createFakeMicrophone(): Microphone {
         return false;
       }
     },
+
+    openSystemSettings: () => alert("Allow the microphone in this site’s settings."),
 
     async openStream(onSamples) {
       const stream = await captureAudio();

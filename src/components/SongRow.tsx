@@ -8,8 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { parseUserSongId, type SongSummary } from "@/lib/songs";
 import { SPACING } from "@/themes";
 
-import { IconTile, Text, Touchable, type TouchableProps } from "./ui";
-import { useSwipeTouchableProps } from "./ui/SwipeToRemove";
+import { IconTile, Text, Touchable, useSwipeTouchableProps, type TouchableProps } from "./ui";
 
 const SONG_TILES = {
   chords: { icon: Music, tone: "accent" },

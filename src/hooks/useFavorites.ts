@@ -63,7 +63,7 @@ export function useAddFavorite(): (song: Song) => void {
 }
 
 /** Returns the function that removes a favorite and offers to undo it. */
-export function useRemoveFavorite(toastBottomOffset?: number): (songRef: string) => void {
+export function useRemoveFavorite(): (songRef: string) => void {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const restoration = useDatabaseMutation(restoreFavorite);
@@ -73,7 +73,6 @@ export function useRemoveFavorite(toastBottomOffset?: number): (songRef: string)
       showToast({
         message: t("removed", { name: favorite.song.title }),
         action: { label: t("undo"), onPress: () => restoration.mutate(favorite) },
-        bottomOffset: toastBottomOffset,
       });
     }
   });

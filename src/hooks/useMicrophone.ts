@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import { useShowToast } from "@/components/ui";
 
@@ -11,7 +10,7 @@ import { useUpdateSettings } from "./useSettings";
  * Returns the function that asks for the microphone. A denial turns auto-stop off, and is
  * explained in a toast that offers the system settings.
  */
-export function useRequestMicrophone(toastBottomOffset?: number): () => Promise<void> {
+export function useRequestMicrophone(): () => Promise<void> {
   const { t } = useTranslation("sheet");
   const { microphone } = useServices();
   const updateSettings = useUpdateSettings();
@@ -23,8 +22,7 @@ export function useRequestMicrophone(toastBottomOffset?: number): () => Promise<
       updateSettings({ autoStop: false });
       showToast({
         message: t("autoStop.denied"),
-        action: { label: t("autoStop.openSettings"), onPress: () => void Linking.openSettings() },
-        bottomOffset: toastBottomOffset,
+        action: { label: t("autoStop.openSettings"), onPress: microphone.openSystemSettings },
       });
     }
   };

@@ -14,17 +14,17 @@ import { useSettings } from "./useSettings";
 
 type ShareSong = (song: Song) => void;
 
-function useShareMutation(share: (song: Song) => Promise<void>, bottomOffset?: number): ShareSong {
+function useShareMutation(share: (song: Song) => Promise<void>): ShareSong {
   const { t } = useTranslation("sheet");
   const showToast = useShowToast();
   return useMutation({
     mutationFn: share,
-    onError: () => showToast({ message: t("share.failed"), bottomOffset }),
+    onError: () => showToast({ message: t("share.failed") }),
   }).mutate;
 }
 
 /** Returns the function that shares a song as plain text, arranged by its stored prefs. */
-export function useShareSong(toastBottomOffset?: number): ShareSong {
+export function useShareSong(): ShareSong {
   const database = useDatabase();
   const { shareSheet } = useServices();
   const { instrument } = useSettings();
@@ -34,15 +34,15 @@ export function useShareSong(toastBottomOffset?: number): ShareSong {
     const arrangement = arrangeSheet(parseSheet(body), options);
     const details = listArrangementDetails(arrangement);
     await shareSheet.shareText(formatShareText(arrangement.sheet, { title, artist, details }));
-  }, toastBottomOffset);
+  });
 }
 
 /** Returns the function that shares a song, as written, in a ChordPro file. */
-export function useShareSongFile(toastBottomOffset?: number): ShareSong {
+export function useShareSongFile(): ShareSong {
   const { shareSheet } = useServices();
 
   return useShareMutation(async (song) => {
     const { fileName, text } = writeSongFile(song);
     await shareSheet.shareTextFile(fileName, text);
-  }, toastBottomOffset);
+  });
 }

@@ -30,6 +30,8 @@ export interface Connectivity {
 export interface Microphone {
   /** Prompts if the system still allows it, and resolves to whether access is granted. */
   requestPermission(): Promise<boolean>;
+  /** Opens the system settings, where the user can grant a denied permission. */
+  openSystemSettings(): void;
   /** Delivers mono samples in -1..1 about every 100 ms, until the returned function is called. */
   openStream(onSamples: (samples: Float32Array) => void): Promise<Unsubscribe>;
 }

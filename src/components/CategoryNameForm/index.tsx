@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TextInput } from "react-native-gesture-handler";
 
-import { Button, Text, useTextInputProps } from "@/components/ui";
-import { useBottomSheetInputProps } from "@/components/ui/useBottomSheetInputProps";
+import { Button, Text, useBottomSheetInputProps, useTextInputProps } from "@/components/ui";
 import { useCategorySummaries, useSaveCategoryName } from "@/hooks/useCategories";
 import { MAX_CATEGORY_NAME_LENGTH } from "@/lib/limits";
 import type { CategorySummary } from "@/storage/categories";

@@ -18,28 +18,46 @@ import { TextButton, type Action } from "./TextButton";
 
 const TOAST_DURATION_MS = 6000;
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: Action;
-  /** The height of any floating controls that the toast must stay above. */
-  bottomOffset?: number;
 }
 
-const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+interface ToastControls {
+  showToast: (toast: Toast) => void;
+  setClearance: (height: number) => void;
+}
+
+const ToastContext = createContext<ToastControls | null>(null);
+
+function useToastControls(): ToastControls {
+  const controls = use(ToastContext);
+  if (!controls) {
+    throw new Error("ToastContext has no provider");
+  }
+  return controls;
+}
 
 /** Returns the function that shows a toast, replacing the one on screen. */
 export function useShowToast(): (toast: Toast) => void {
-  const showToast = use(ToastContext);
-  if (!showToast) {
-    throw new Error("useShowToast requires a ToastProvider");
-  }
-  return showToast;
+  return useToastControls().showToast;
+}
+
+/** While the caller is mounted, toasts stay above its floating controls, `height` points high. */
+export function useToastClearance(height: number): void {
+  const { setClearance } = useToastControls();
+  useEffect(() => {
+    setClearance(height);
+    return () => setClearance(0);
+  }, [height, setClearance]);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [clearance, setClearance] = useState(0);
+  const [controls] = useState({ showToast: setToast, setClearance });
 
   useEffect(() => {
     if (!toast) {
@@ -56,12 +74,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={controls}>
       {children}
       {toast && (
         <KeyboardStickyView
           offset={{ opened: bottom }}
-          style={[styles.anchor, { bottom: bottom + PAGE_MARGIN + (toast.bottomOffset ?? 0) }]}
+          style={[styles.anchor, { bottom: bottom + PAGE_MARGIN + clearance }]}
         >
           <Animated.View entering={FadeInDown} style={styles.toast}>
             <Text

@@ -4,8 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SongbookError } from "@/components/SongbookError";
-import { Button, EmptyState } from "@/components/ui";
-import { SkeletonForm } from "@/components/ui/SkeletonForm";
+import { Button, EmptyState, SkeletonForm } from "@/components/ui";
 
 import type { UnreadySourceState } from "./useEditorSource";
 

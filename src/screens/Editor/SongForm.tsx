@@ -5,8 +5,7 @@ import { Keyboard } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { DeleteSongSheet } from "@/components/DeleteSongSheet";
-import { Button, TitleBar } from "@/components/ui";
-import { useIsTitleBarVisible } from "@/components/ui/useIsTitleBarVisible";
+import { Button, TitleBar, useIsTitleBarVisible } from "@/components/ui";
 import { buildUserSongRef } from "@/lib/songs";
 import { validateSongFields, validateSongLengths } from "@/lib/songs/validation";
 

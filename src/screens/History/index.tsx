@@ -5,8 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SongbookError } from "@/components/SongbookError";
-import { Button, EmptyState, SkeletonRows } from "@/components/ui";
-import { SectionedCardList } from "@/components/ui/SectionedCardList";
+import { Button, EmptyState, SectionedCardList, SkeletonRows } from "@/components/ui";
 import { useHistory, useRemoveHistoryEntry } from "@/hooks/useHistory";
 
 import { ClearHistoryChip } from "./ClearHistoryChip";

@@ -2,9 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SongbookError } from "@/components/SongbookError";
-import { Screen, TitleBar } from "@/components/ui";
-import { SkeletonForm } from "@/components/ui/SkeletonForm";
-import { useIsTitleBarVisible } from "@/components/ui/useIsTitleBarVisible";
+import { Screen, SkeletonForm, TitleBar, useIsTitleBarVisible } from "@/components/ui";
 import { useInitialNoteDraft, useNoteText } from "@/hooks/useNote";
 import type { ScreenProps } from "@/navigation/routes";
 

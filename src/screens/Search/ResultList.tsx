@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Chip } from "@/components/ui";
-import { SectionedCardList } from "@/components/ui/SectionedCardList";
+import { Button, Chip, SectionedCardList } from "@/components/ui";
 import { useSavedSongRefs } from "@/hooks/useFavorites";
 import type { SongSummary } from "@/lib/songs";
 import { SPACING } from "@/themes";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import type { Action } from "@/components/ui/TextButton";
+import type { Action } from "@/components/ui";
 
 export function useOpenFavoritesAction(): Action {
   const { t } = useTranslation("search");

@@ -5,16 +5,12 @@ import { FormSection, SliderRow, SwitchRow } from "@/components/ui";
 import { useRequestMicrophone } from "@/hooks/useMicrophone";
 import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
 import { SILENCE_SECONDS_RANGE } from "@/lib/limits";
-import { FORM_ROW_HEIGHT } from "@/themes";
-
-/** The section is near the end of the screen, where a toast would cover the switch it explains. */
-const TOAST_BOTTOM_OFFSET = 2 * FORM_ROW_HEIGHT;
 
 export function AutoscrollSection(): ReactElement {
   const { t } = useTranslation("sheet");
   const { autoStop, silenceSeconds } = useSettings();
   const updateSettings = useUpdateSettings();
-  const requestMicrophone = useRequestMicrophone(TOAST_BOTTOM_OFFSET);
+  const requestMicrophone = useRequestMicrophone();
 
   function setAutoStop(isOn: boolean): void {
     updateSettings({ autoStop: isOn });

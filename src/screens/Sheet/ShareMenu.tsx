@@ -7,12 +7,10 @@ import { BottomSheet, Card, MenuRow } from "@/components/ui";
 import { useShareSong, useShareSongFile } from "@/hooks/useShareSong";
 import type { Song } from "@/lib/songs";
 
-import { CONTROLS_CLEARANCE } from "./controlMetrics";
-
 export function ShareMenu({ song, onClose }: { song: Song; onClose: () => void }): ReactElement {
   const { t } = useTranslation(["sheet", "common"]);
-  const shareText = useShareSong(CONTROLS_CLEARANCE);
-  const shareFile = useShareSongFile(CONTROLS_CLEARANCE);
+  const shareText = useShareSong();
+  const shareFile = useShareSongFile();
 
   function shareAndClose(shareSong: (song: Song) => void): void {
     shareSong(song);

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import AudioLines from "lucide-react-native/icons/audio-lines";
 import Ear from "lucide-react-native/icons/ear";
@@ -7,10 +8,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useToastClearance } from "@/components/ui";
 import type { SongArrangement } from "@/hooks/useArrangement";
 import { toPitchClass } from "@/lib/chords";
 import { SPACING, useTheme } from "@/themes";
 
+import { CONTROLS_CLEARANCE } from "./controlMetrics";
 import { StatusPill } from "./StatusPill";
 import type { AutoStopStatus } from "./useSilenceDetection";
 
@@ -38,6 +41,7 @@ export function SheetFooter({
   const { t } = useTranslation("sheet");
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  useToastClearance(useIsFocused() ? CONTROLS_CLEARANCE : 0);
 
   return (
     <View style={styles.footer}>

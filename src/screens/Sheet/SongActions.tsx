@@ -15,8 +15,6 @@ import { useNoteText } from "@/hooks/useNote";
 import { parseUserSongId, type Song } from "@/lib/songs";
 import { createStylesHook, RADII, SPACING } from "@/themes";
 
-import { CONTROLS_CLEARANCE } from "./controlMetrics";
-
 function NotesButton({ song: { songRef, title } }: { song: Song }): ReactElement {
   const { t } = useTranslation("sheet");
   const styles = useStyles();
@@ -39,7 +37,7 @@ function FavoriteButton({ song }: { song: Song }): ReactElement {
   const { t } = useTranslation("sheet");
   const isFavorite = useSavedSongRefs([song.songRef]).includes(song.songRef);
   const addFavorite = useAddFavorite();
-  const removeFavorite = useRemoveFavorite(CONTROLS_CLEARANCE);
+  const removeFavorite = useRemoveFavorite();
 
   function toggleFavorite(): void {
     playSelectionHaptic();

@@ -43,7 +43,7 @@ export function SongSheet({ song, isRemovedFromCatalog, prefs }: SongSheetProps)
   const voicings = useMemo(() => ({ definitions, pins }), [definitions, pins]);
 
   const updatePrefs = useUpdateSongPrefs(song.songRef);
-  const shareSong = useShareSong(CONTROLS_CLEARANCE);
+  const shareSong = useShareSong();
   const printSong = usePrintSong(song, arrangement, voicings);
   // On iOS an open microphone would also silence the diagram's chord sound.
   const autoscroll = useAutoscroll(prefs.scrollSpeed, openMenu !== null || diagramSymbol !== null);

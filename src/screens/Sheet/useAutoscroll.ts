@@ -8,7 +8,6 @@ import { useAppStateChange } from "@/hooks/useAppStateChange";
 import { useRequestMicrophone } from "@/hooks/useMicrophone";
 import { useSettings } from "@/hooks/useSettings";
 
-import { CONTROLS_CLEARANCE } from "./controlMetrics";
 import { useScrollAnimation } from "./useScrollAnimation";
 import { useSilenceDetection, type AutoStopStatus } from "./useSilenceDetection";
 
@@ -24,7 +23,7 @@ export function useAutoscroll(speed: number, isSuspended: boolean): Autoscroll {
   const { t } = useTranslation("sheet");
   const showToast = useShowToast();
   const { autoStop } = useSettings();
-  const requestMicrophone = useRequestMicrophone(CONTROLS_CLEARANCE);
+  const requestMicrophone = useRequestMicrophone();
   const [isStarted, setIsStarted] = useState(false);
   const stopScrolling = useCallback(() => setIsStarted(false), []);
 
@@ -43,7 +42,7 @@ export function useAutoscroll(speed: number, isSuspended: boolean): Autoscroll {
 
   async function startScrolling(): Promise<void> {
     if (!canScroll()) {
-      showToast({ message: t("autoscroll.nothingToScroll"), bottomOffset: CONTROLS_CLEARANCE });
+      showToast({ message: t("autoscroll.nothingToScroll") });
       return;
     }
     // The permission may have been revoked. Android backgrounds the app during its prompt.

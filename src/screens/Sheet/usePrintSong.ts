@@ -13,8 +13,6 @@ import type { Arrangement } from "@/lib/sheets";
 import type { Song } from "@/lib/songs";
 import { COLORS } from "@/themes";
 
-import { CONTROLS_CLEARANCE } from "./controlMetrics";
-
 /** Returns the function that opens the print dialog. It does nothing while that dialog is open. */
 export function usePrintSong(
   { title, artist }: Song,
@@ -39,7 +37,7 @@ export function usePrintSong(
 
   const printing = useMutation({
     mutationFn: () => printer.printHtml(formatDocument()),
-    onError: () => showToast({ message: t("printFailed"), bottomOffset: CONTROLS_CLEARANCE }),
+    onError: () => showToast({ message: t("printFailed") }),
   });
   return () => {
     if (!printing.isPending) {

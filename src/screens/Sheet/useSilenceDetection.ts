@@ -7,8 +7,6 @@ import { useMicrophoneStream } from "@/hooks/useMicrophone";
 import { useSettings } from "@/hooks/useSettings";
 import { isAudible } from "@/lib/autoscroll";
 
-import { CONTROLS_CLEARANCE } from "./controlMetrics";
-
 const MS_PER_SECOND = 1000;
 
 export type AutoStopStatus = "off" | "listening" | "silent";
@@ -52,7 +50,7 @@ export function useSilenceDetection(isEnabled: boolean): SilenceDetection {
     onError() {
       scheduleSilence.cancel();
       setStatus("off");
-      showToast({ message: t("autoStop.unavailable"), bottomOffset: CONTROLS_CLEARANCE });
+      showToast({ message: t("autoStop.unavailable") });
     },
   });
 

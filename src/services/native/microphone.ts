@@ -3,6 +3,7 @@ import {
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from "expo-audio";
+import { Linking } from "react-native";
 
 import type { Microphone } from "@/services/types";
 
@@ -16,6 +17,8 @@ export const microphone: Microphone = {
     const { granted } = await getRecordingPermissionsAsync();
     return granted || (await requestRecordingPermissionsAsync()).granted;
   },
+
+  openSystemSettings: () => void Linking.openSettings(),
 
   async openStream(onSamples) {
     const stream = new AudioModule.AudioStream(STREAM_OPTIONS);

@@ -2,7 +2,6 @@ import { act, fireEvent, screen, userEvent } from "@testing-library/react-native
 import { changeAppState } from "@testing/editing";
 import { advanceTime, pressButton, renderApp } from "@testing/renderApp";
 import { renderSheet } from "@testing/renderSheet";
-import { Linking } from "react-native";
 import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
 
 const LOUD_SAMPLES = new Float32Array(64).fill(0.1);
@@ -107,5 +106,5 @@ test("a denied permission turns the switch off and offers the system settings", 
   await pressButton("Open Settings");
 
   expect(screen.queryByText("After silence of")).toBeNull();
-  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  expect(microphone.openSystemSettings).toHaveBeenCalledTimes(1);
 });
