@@ -84,6 +84,11 @@ describe("scripts", () => {
     });
   });
 
+  test("an Arabic word stays joined across a chord", () => {
+    const [{ segments }] = layoutBody("[Am]ق[E]مر");
+    expect(segments.map(({ text }) => text)).toEqual(["ق\u200d", "\u200dمر"]);
+  });
+
   test("Cyrillic and accented Latin are monospace", () => {
     expect(layoutBody("[Am]река [E]řeka’s")[0]).toMatchObject({ isMonospace: true });
   });

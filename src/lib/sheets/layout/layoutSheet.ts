@@ -3,6 +3,7 @@ import type { PositionedChord, Sheet, SheetLine } from "@/lib/sheets/types";
 
 import { alignChordLines } from "./alignChordLines";
 import { alignSegments } from "./alignSegments";
+import { joinArabicLetters } from "./joinArabicLetters";
 import { layoutStaff } from "./layoutStaff";
 import { createPairRows } from "./pairRows";
 import type { PairRow, PlainPairRow, PlainRow, SheetRow } from "./types";
@@ -92,6 +93,7 @@ function layoutLine({ content, isChorus }: SheetLine, columnCount: number): Plai
 
 function addSegments(row: PlainPairRow): PairRow {
   const { kind, isChorus, chords, lyrics, direction, isMonospace } = row;
-  const segments = splitSegments(chords, lyrics);
+  const plainSegments = splitSegments(chords, lyrics);
+  const segments = direction === "rtl" ? joinArabicLetters(plainSegments) : plainSegments;
   return { kind, isChorus, chords, lyrics, direction, isMonospace, segments };
 }
