@@ -15,12 +15,18 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedOptions = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@testing/(.*)$": "<rootDir>/testing/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^@testing/(.*)$": "<rootDir>/testing/$1",
+    // Metro loads the source too. In the compiled build, Babel does not find the worklets.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`,
     "/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/",
   ],
-  roots: ["<rootDir>/src", "<rootDir>/dev"],
+  roots: ["<rootDir>/src"],
 };
 
 function createComponentProject(platform) {

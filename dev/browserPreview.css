@@ -37,3 +37,8 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
 div:has(> input[role="switch"]:checked) > div:nth-child(2) {
   left: 22px !important;
 }
+
+/* Keeps the browser from scrolling the tab pager to a focused element. */
+div:has([role="tablist"]) {
+  overflow: clip !important;
+}

@@ -67,7 +67,7 @@ export function matchLiveRecords(
 }
 
 /** Every payload column of `table` at its default, as a tombstone stores it. */
-export function buildEmptyPayload(table: RecordTable): Record<string, unknown> {
+function buildEmptyPayload(table: RecordTable): Record<string, unknown> {
   const payloadColumns = Object.entries(getTableColumns(table)).filter(
     ([name]) => !(name in syncColumns || name in textVersionColumns),
   );
