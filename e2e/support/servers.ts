@@ -6,5 +6,4 @@ export const APP_PORT = USES_DEV_SERVERS ? 8081 : 8181;
 export const SMTP_PORT = 8125;
 export const MAIL_DIRECTORY = USES_DEV_SERVERS ? "dev/.mail" : "dev/.mail/e2e";
 
-export const API_URL = `http://localhost:${API_PORT}`;
 export const APP_URL = `http://localhost:${APP_PORT}`;

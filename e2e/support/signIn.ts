@@ -7,16 +7,28 @@ import { expect, type Page } from "@playwright/test";
 import { pressButton } from "./actions";
 import { MAIL_DIRECTORY } from "./servers";
 
+const readMessagePaths = new Set<string>();
+
 export function generateEmail() {
   return `sam.${randomUUID().slice(0, 6)}@example.com`;
 }
 
-function findMailedCode(email: string) {
+function findMessagePath(email: string) {
   const inbox = path.join(MAIL_DIRECTORY, "new");
-  const messages = readdirSync(inbox).map((name) => readFileSync(path.join(inbox, name), "utf8"));
-  return messages
-    .find((message) => message.includes(`To: ${email}`))
-    ?.match(/^Subject:.*\b(\d{6})\b/m)?.[1];
+  const messagePaths = readdirSync(inbox).map((name) => path.join(inbox, name));
+  return messagePaths.find(
+    (messagePath) =>
+      !readMessagePaths.has(messagePath) &&
+      readFileSync(messagePath, "utf8").includes(`To: ${email}`),
+  );
+}
+
+/** Waits for an unread message to `email`, and returns its code. */
+async function readMailedCode(email: string) {
+  await expect.poll(() => findMessagePath(email)).toBeDefined();
+  const messagePath = findMessagePath(email);
+  readMessagePaths.add(messagePath);
+  return /^Subject: (\d{6})/m.exec(readFileSync(messagePath, "utf8"))[1];
 }
 
 /** Starts on Settings. */
@@ -32,8 +44,7 @@ export async function enterCode(page: Page, code: string) {
 
 /** Enters the code from the mail that the server sent, and waits for the first sync. */
 export async function enterMailedCode(page: Page, email: string) {
-  await expect.poll(() => findMailedCode(email)).toBeDefined();
-  await enterCode(page, findMailedCode(email));
+  await enterCode(page, await readMailedCode(email));
   await expect(page.getByText("Synced just now", { exact: true })).toBeVisible();
 }
 

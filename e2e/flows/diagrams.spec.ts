@@ -1,0 +1,82 @@
+import { dragBy, findButton, openSong, pressButton } from "../support/actions";
+import { expect, startApp, test } from "../support/app";
+
+async function openDiagram(page, symbol) {
+  await openSong(page, "Wonderwall");
+  await findButton(page, symbol).first().click();
+  return page.getByRole("dialog", { name: symbol });
+}
+
+/** The diagram's labels that match `pattern`, from left to right. */
+async function readLabels(dialog, pattern) {
+  const labels = await dialog
+    .getByRole("img")
+    .locator("text")
+    .evaluateAll((elements) =>
+      elements.map((element) => ({
+        text: element.textContent,
+        ...element.getBoundingClientRect().toJSON(),
+      })),
+    );
+  return labels
+    .filter(({ text }) => pattern.test(text))
+    .toSorted((first, second) => first.x - second.x)
+    .map(({ text }) => text);
+}
+
+test("left-handed mode mirrors the guitar's frets", async ({ page }) => {
+  await pressButton(page, "Settings");
+  await page.getByRole("switch", { name: "Left-handed" }).check();
+  await pressButton(page, "Back");
+
+  const dialog = await openDiagram(page, "Em7");
+
+  await expect.poll(() => readLabels(dialog, /^[345]$/)).toEqual(["5", "4", "3"]);
+});
+
+test("the ukulele has four strings", async ({ page }) => {
+  const dialog = await openDiagram(page, "Em7");
+
+  await pressButton(dialog, "Ukulele");
+
+  await expect(dialog.getByRole("img")).toHaveAccessibleName(
+    /^String 4 open\. String 3, fret 2.* String 2 open\. String 1, fret 2/,
+  );
+});
+
+test("variations are paged by button and by swipe", async ({ page }) => {
+  const dialog = await openDiagram(page, "Em7");
+
+  await dragBy(dialog.getByRole("img"), { x: -190 });
+  await expect(dialog.getByText("2 of 8")).toBeVisible();
+
+  await pressButton(dialog, "Next variation");
+  await expect(dialog.getByText("3 of 8")).toBeVisible();
+  await expect(dialog.getByRole("img")).toBeInViewport({ ratio: 0.99 });
+});
+
+test("the diagram sheet has one height on all three instruments", async ({ page }) => {
+  const dialog = await openDiagram(page, "Em7");
+  const heights = new Set();
+
+  for (const instrument of ["Piano", "Ukulele", "Guitar"]) {
+    await pressButton(dialog, instrument);
+    heights.add(Math.round((await dialog.boundingBox()).height));
+  }
+
+  expect(heights.size).toBe(1);
+});
+
+test("a pinned variation shows in the song's chord strip after a restart", async ({ page }) => {
+  const dialog = await openDiagram(page, "G");
+  await pressButton(dialog, "Next variation");
+  await pressButton(dialog, "Use in this song");
+  const description = await dialog.getByRole("img").getAttribute("aria-label");
+  await pressButton(dialog, "Close");
+  await expect(dialog).toBeHidden();
+
+  await startApp(page);
+  await openSong(page, "Wonderwall");
+
+  await expect(findButton(page, "G diagram").getByRole("img")).toHaveAccessibleName(description);
+});

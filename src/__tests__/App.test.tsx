@@ -1,0 +1,57 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { createFakeServices } from "@testing/fakeServices";
+import { openSong, pressButton, renderApp } from "@testing/renderApp";
+import { buildSong } from "@testing/songs";
+
+import { App } from "../App";
+
+function renderWithLockedDatabase() {
+  const services = createFakeServices();
+  const openSqlConnection = jest
+    .fn(services.openSqlConnection)
+    .mockRejectedValueOnce(new Error("database is locked"));
+  render(<App services={{ ...services, openSqlConnection }} />);
+}
+
+test("a songbook that cannot be opened shows an error", async () => {
+  renderWithLockedDatabase();
+
+  expect(await screen.findByText("Couldn’t open your songbook")).toBeOnTheScreen();
+});
+
+test("opening the songbook can be tried again", async () => {
+  renderWithLockedDatabase();
+
+  await pressButton("Try again");
+
+  expect(await screen.findByRole("heading", { name: "Fretleaf" })).toBeOnTheScreen();
+});
+
+test("a setting survives a restart", async () => {
+  const services = await renderApp();
+  await pressButton("Settings");
+  fireEvent(screen.getByRole("switch", { name: "Left-handed" }), "valueChange", true);
+  screen.unmount();
+
+  await renderApp(services);
+  await pressButton("Settings");
+
+  expect(screen.getByRole("switch", { name: "Left-handed" })).toBeChecked();
+});
+
+test("a screen that crashes leads back to the first screen", async () => {
+  const errorLog = jest.spyOn(console, "error").mockImplementation(() => {});
+  const services = await renderApp(
+    createFakeServices([buildSong("Low Tide", { videoId: "abcdefghijk" })]),
+  );
+  services.VideoView.mockImplementation(() => {
+    throw new Error("render failed");
+  });
+  await openSong("Low Tide");
+  await pressButton(/video/i);
+
+  await pressButton("Back to Fretleaf");
+
+  expect(await screen.findByRole("heading", { name: "Fretleaf" })).toBeOnTheScreen();
+  errorLog.mockRestore();
+});
