@@ -9,7 +9,7 @@ from fretleaf.app import create_app
 from fretleaf.config import load_config
 from fretleaf.extensions import Model, db
 
-pytest_plugins = ["tests.accounts.fixtures", "tests.catalog.fixtures"]
+pytest_plugins = ["tests.fixtures", "tests.catalog.fixtures"]
 
 
 @pytest.fixture(scope="session")

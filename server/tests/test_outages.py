@@ -9,7 +9,7 @@ from sqlalchemy import make_url, text
 from dev.databases import connect_to_server
 from fretleaf.app import create_app
 from fretleaf.extensions import db
-from tests.accounts.fixtures import TIMEOUT_SECONDS
+from tests.fixtures import TIMEOUT_SECONDS
 
 OPERATOR_TOKEN = "operator-token-for-tests-0123456789"
 

@@ -1,7 +1,7 @@
 import pytest
 import requests
 
-from tests.accounts.fixtures import TIMEOUT_SECONDS
+from tests.fixtures import TIMEOUT_SECONDS
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.accounts.fixtures import EMAIL
+from tests.fixtures import EMAIL
 
 
 def build_wrong_code(code):

@@ -7,7 +7,7 @@ from aiosmtpd.smtp import AuthResult
 
 from dev.mail_sink import read_code
 from fretleaf.task_queue import DEFAULT_QUEUE
-from tests.accounts.fixtures import EMAIL, TIMEOUT_SECONDS, Inbox, build_environment
+from tests.fixtures import EMAIL, TIMEOUT_SECONDS, Inbox, build_environment
 
 CERTIFICATE_COMMAND = [
     *("openssl", "req", "-x509", "-newkey", "rsa:2048", "-nodes", "-subj", "/CN=test"),

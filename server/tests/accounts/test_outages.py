@@ -3,7 +3,7 @@ import socket
 import pytest
 import requests
 
-from tests.accounts.fixtures import EMAIL, TIMEOUT_SECONDS, build_authorization
+from tests.fixtures import EMAIL, TIMEOUT_SECONDS, build_authorization
 
 CATEGORY = {
     "id": "00000000-0000-4000-8000-000000000001",

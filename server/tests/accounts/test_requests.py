@@ -1,6 +1,6 @@
 import pytest
 
-from tests.accounts.fixtures import EMAIL
+from tests.fixtures import EMAIL
 
 pytestmark = pytest.mark.usefixtures("inbox")
 

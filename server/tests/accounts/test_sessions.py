@@ -1,7 +1,7 @@
 import jwt
 import pytest
 
-from tests.accounts.fixtures import build_authorization
+from tests.fixtures import build_authorization
 
 
 def fetch_sync_status(client, token):

@@ -2,27 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.accounts.fixtures import (
-    EMAIL,
-    build_authorization,
-    execute_sql,
-    inbox,
-    request_code,
-    sign_in,
-    start_gunicorn,
-    start_smtp_server,
-    verify_code,
-)
-
-__all__ = [
-    "execute_sql",
-    "inbox",
-    "request_code",
-    "sign_in",
-    "start_gunicorn",
-    "start_smtp_server",
-    "verify_code",
-]
+from tests.fixtures import EMAIL, build_authorization
 
 
 class Device:

@@ -4,7 +4,7 @@ import pytest
 import requests
 import socketio
 
-from tests.accounts.fixtures import TIMEOUT_SECONDS
+from tests.fixtures import TIMEOUT_SECONDS
 from tests.sync.records import build_note
 
 BARRIER_EVENT = "barrier"

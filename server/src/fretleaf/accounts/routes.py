@@ -2,7 +2,6 @@ from http import HTTPStatus
 
 from fretleaf.accounts import service
 from fretleaf.accounts.authentication import BEARER_SECURITY, require_identity
-from fretleaf.accounts.json_body import create_json_blueprint
 from fretleaf.accounts.rate_limits import (
     CODE_REQUEST_LIMIT_PER_EMAIL,
     VERIFY_LIMIT_PER_EMAIL,
@@ -12,6 +11,7 @@ from fretleaf.accounts.rate_limits import (
 )
 from fretleaf.accounts.schemas import CodeRequestSchema, CredentialsSchema, VerifyRequestSchema
 from fretleaf.accounts.sessions import Identity, revoke_session
+from fretleaf.json_body import create_json_blueprint
 
 MAX_BODY_BYTES = 4096
 

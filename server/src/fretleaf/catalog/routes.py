@@ -2,7 +2,6 @@ from http import HTTPStatus
 
 from flask import Response, request
 
-from fretleaf.accounts.json_body import create_json_blueprint
 from fretleaf.catalog import service
 from fretleaf.catalog.models import Song
 from fretleaf.catalog.schemas import (
@@ -14,6 +13,7 @@ from fretleaf.catalog.schemas import (
 )
 from fretleaf.catalog.search.service import SongPage, search_songs
 from fretleaf.errors import ErrorSchema
+from fretleaf.json_body import create_json_blueprint
 
 MAX_BODY_BYTES = 16 * 1024
 

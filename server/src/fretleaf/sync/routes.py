@@ -3,8 +3,8 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fretleaf.accounts.authentication import BEARER_SECURITY, require_identity
-from fretleaf.accounts.json_body import create_json_blueprint
 from fretleaf.accounts.sessions import Identity
+from fretleaf.json_body import create_json_blueprint
 from fretleaf.sync import service
 from fretleaf.sync.changes import Changes
 from fretleaf.sync.schemas import SyncRequestSchema, SyncResponseSchema
