@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSettings } from "@/hooks/useSettings";
 import { MAX_BOTTOM_SHEET_WIDTH, MAX_PAGE_WIDTH, PAGE_MARGIN, SPACING } from "@/themes";
 
-const DIAGRAM_HEIGHTS = { sideways: 212, upright: 272 };
+const DIAGRAM_HEIGHTS = { sideways: 212, upright: 272, twoColumns: 196 };
 /** A window lower than this, such as a phone in landscape, gets two columns. */
 const MIN_SINGLE_COLUMN_HEIGHT = 500;
 
@@ -27,7 +27,7 @@ export function useDiagramSheetLayout(): DiagramSheetLayout {
   const sheetWidth = Math.min(safeWidth, hasTwoColumns ? MAX_PAGE_WIDTH : MAX_BOTTOM_SHEET_WIDTH);
   const contentWidth = sheetWidth - 2 * PAGE_MARGIN;
   const diagramSize = hasTwoColumns
-    ? { width: (contentWidth - COLUMN_GAP) / 2, height: DIAGRAM_HEIGHTS.sideways }
+    ? { width: (contentWidth - COLUMN_GAP) / 2, height: DIAGRAM_HEIGHTS.twoColumns }
     : { width: contentWidth, height: DIAGRAM_HEIGHTS[neckOrientation] };
   return { hasTwoColumns, sheetWidth, diagramSize };
 }

@@ -25,6 +25,7 @@ import {
 
 import { useContentPadding } from "./Screen";
 import { TitleBar, type TitleBarProps } from "./TitleBar";
+import { useDismissToastOnMount } from "./Toast";
 import { useAndroidBackButton } from "./useAndroidBackButton";
 
 const BACKDROP_OPACITY = 0.45;
@@ -88,10 +89,11 @@ export function BottomSheet({
   const styles = useStyles();
   const modalRef = useRef<BottomSheetModal>(null);
   const { top } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const contentPadding = useContentPadding();
 
   useAndroidBackButton(onClose);
+  useDismissToastOnMount();
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
@@ -111,7 +113,8 @@ export function BottomSheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={top + SPACING.sm}
+      // Not `topInset`: an open sheet keeps its old value after a rotation.
+      maxDynamicContentSize={height - top - SPACING.sm}
       activeOffsetY={DRAG_THRESHOLDS}
       failOffsetX={DRAG_THRESHOLDS}
       keyboardBlurBehavior="restore"

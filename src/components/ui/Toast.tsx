@@ -24,7 +24,7 @@ interface Toast {
 }
 
 interface ToastControls {
-  showToast: (toast: Toast) => void;
+  setToast: (toast: Toast | null) => void;
   setClearance: (height: number) => void;
 }
 
@@ -40,7 +40,13 @@ function useToastControls(): ToastControls {
 
 /** Returns the function that shows a toast, replacing the one on screen. */
 export function useShowToast(): (toast: Toast) => void {
-  return useToastControls().showToast;
+  return useToastControls().setToast;
+}
+
+/** Removes the toast on screen when the caller mounts, since it would cover the caller. */
+export function useDismissToastOnMount(): void {
+  const { setToast } = useToastControls();
+  useEffect(() => setToast(null), [setToast]);
 }
 
 /** While the caller is mounted, toasts stay above its floating controls, `height` points high. */
@@ -57,7 +63,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
   const [clearance, setClearance] = useState(0);
-  const [controls] = useState({ showToast: setToast, setClearance });
+  const [controls] = useState({ setToast, setClearance });
 
   useEffect(() => {
     if (!toast) {
