@@ -23,6 +23,10 @@ export class AccountError extends Error {
   }
 }
 
+export function hasFailure(error: unknown, failure: AccountFailure): boolean {
+  return error instanceof AccountError && error.failure === failure;
+}
+
 export function isTokenRefused(error: unknown): boolean {
   return error instanceof ApiError && error.status === UNAUTHORIZED_STATUS;
 }

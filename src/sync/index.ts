@@ -3,5 +3,5 @@ export { getSyncSummary, type SyncSummary } from "@/storage/sync/summary";
 
 export { openAccountSession, type AccountSession, type SessionServices } from "./accountSession";
 export type { AccountState } from "./deviceAccount";
-export { AccountError, type AccountFailure } from "./errors";
+export { AccountError, hasFailure } from "./errors";
 export type { SyncProgress } from "./scheduler";

@@ -76,5 +76,10 @@ export function SearchScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  controls: { gap: SPACING.md, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.lg },
+  controls: {
+    gap: SPACING.md,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
 });

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { formatAccountError } from "@/components/formatAccountError";
 import { Button } from "@/components/ui";
 import { useAccountSession } from "@/hooks/useAccount";
-import { AccountError } from "@/sync";
+import { hasFailure } from "@/sync";
 
 import { CODE_LENGTH, CodeField } from "./CodeField";
 import { ResendButton } from "./ResendButton";
@@ -26,7 +26,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
     mutationFn: (fullCode: string) => session.verifyCode(email, fullCode),
     onError(error) {
       // After any other failure the same code is worth sending again.
-      if (error instanceof AccountError && error.failure === "codeNotValid") {
+      if (hasFailure(error, "codeNotValid")) {
         setCode("");
       }
     },
@@ -52,7 +52,13 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
       icon={Mail}
       title={t("code.title")}
       message={t("code.message", { email })}
-      field={<CodeField code={code} isInvalid={verification.isError} onCodeChange={changeCode} />}
+      field={
+        <CodeField
+          code={code}
+          isInvalid={hasFailure(verification.error, "codeNotValid")}
+          onCodeChange={changeCode}
+        />
+      }
       errorMessage={verification.error && formatAccountError(verification.error, { isGuest: true })}
     >
       <Button

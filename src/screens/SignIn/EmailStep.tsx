@@ -7,6 +7,7 @@ import { TextInput, View } from "react-native";
 import { formatAccountError } from "@/components/formatAccountError";
 import { Button, Card, Text, useTextInputProps } from "@/components/ui";
 import { useAccountSession } from "@/hooks/useAccount";
+import { hasFailure } from "@/sync";
 import { createStylesHook, FONTS, FORM_ROW_HEIGHT, SPACING, TEXT_VARIANTS } from "@/themes";
 
 import { StepLayout } from "./StepLayout";
@@ -28,6 +29,8 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps):
     onSuccess: (_result, address) => onCodeSent(address),
   });
 
+  const isInvalid = hasFailure(request.error, "invalidInput");
+
   function sendCode(): void {
     if (!request.isPending) {
       request.mutate(email.trim());
@@ -35,7 +38,7 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps):
   }
 
   const field = (
-    <Card style={request.isError && styles.invalid}>
+    <Card style={isInvalid && styles.invalid}>
       <View style={styles.row}>
         <Text color="labelSecondary">{t("email.label")}</Text>
         <TextInput

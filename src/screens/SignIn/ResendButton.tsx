@@ -1,11 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { formatAccountError } from "@/components/formatAccountError";
-import { Button, useShowToast } from "@/components/ui";
+import { Button, Text, useShowToast } from "@/components/ui";
 import { useAccountSession } from "@/hooks/useAccount";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { CONTROL_HEIGHTS } from "@/themes";
 
 const RESEND_DELAY_SECONDS = 30;
 const SECOND_MS = 1000;
@@ -34,14 +36,24 @@ export function ResendButton({ email, onResent }: ResendButtonProps): ReactEleme
     onError: (error) => showToast({ message: formatAccountError(error, { isGuest: true }) }),
   });
 
+  if (seconds > 0) {
+    return (
+      <Text color="labelSecondary" align="center" style={styles.countdown}>
+        {t("code.resendCountdown", { seconds })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="plain"
       size="regular"
-      label={seconds > 0 ? t("code.resendCountdown", { seconds }) : t("code.resend")}
-      isDisabled={seconds > 0}
+      label={t("code.resend")}
       isBusy={request.isPending}
       onPress={request.mutate}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { lineHeight: CONTROL_HEIGHTS.regular, fontVariant: ["tabular-nums"] },
+});

@@ -21,13 +21,6 @@ async function pressAndConfirm(name) {
   await userEvent.press(screen.getAllByRole("button", { name }).at(-1));
 }
 
-async function rejectHistoryEntry(request) {
-  const { changes } = await request.json();
-  return buildSyncResponse([
-    { recordType: "history", id: changes.history[0].id, reason: "Too long." },
-  ]);
-}
-
 test("a change made offline counts as pending", async () => {
   const { connectivity } = await signInWithCatalog();
   await viewSong();
@@ -86,7 +79,9 @@ test("a 401 shows that the user is signed out", async () => {
 
 test("a rejected record is listed by name", async () => {
   const { handlers } = await signInWithCatalog();
-  handlers["/sync"].mockImplementation(rejectHistoryEntry);
+  handlers["/sync"].mockResolvedValueOnce(
+    buildSyncResponse([{ recordType: "history", index: 0, reason: "Too long." }]),
+  );
   await viewSong();
   await pressButton("Sync now");
 
