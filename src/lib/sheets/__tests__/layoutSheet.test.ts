@@ -85,8 +85,12 @@ describe("scripts", () => {
   });
 
   test("an Arabic word stays joined across a chord", () => {
-    const [{ segments }] = layoutBody("[Am]ق[E]مر");
-    expect(segments.map(({ text }) => text)).toEqual(["ق\u200d", "\u200dمر"]);
+    const [{ segments }] = layoutBody("[A]قم[E]ر");
+    expect(segments.map(({ text }) => text)).toEqual(["قم\u200d", "\u200dر"]);
+  });
+
+  test("an Arabic word is stretched under a wide chord", () => {
+    expect(layoutBody("[Am7]قم[E]ر")[0].lyrics).toBe("قمــر");
   });
 
   test("Cyrillic and accented Latin are monospace", () => {

@@ -1,9 +1,12 @@
 import { measureChord, measureText } from "@/lib/sheets/columns";
 import type { PositionedChord, Segment } from "@/lib/sheets/types";
 
+import { areArabicLettersConnected } from "./joinArabicLetters";
 import type { AlignedLine } from "./pairRows";
 
 const CHORD_GAP_COLUMNS = 1;
+/** The stroke that extends an Arabic word. */
+const TATWEEL = "\u0640";
 /**
  * Letters of the scripts in which a hyphen can extend a word: Latin, Greek, Cyrillic and Hebrew.
  */
@@ -34,6 +37,7 @@ export function alignSegments(segments: Segment[]): AlignedLine {
 }
 
 function getPadding(textBefore: string, textAfter: string): string {
+  if (areArabicLettersConnected(textBefore, textAfter)) return TATWEEL;
   const isInsideWord =
     WORD_CHARACTER_PATTERN.test(textBefore.slice(-1)) &&
     WORD_CHARACTER_PATTERN.test(textAfter.charAt(0));
