@@ -14,15 +14,20 @@ const test = singleDeviceTest.extend({
   },
 });
 
+async function writeNote(page, text) {
+  await pressButton(page, "Notes");
+  await findField(page, "Note").fill(text);
+  await pressButton(page, "Back");
+  await expect(findButton(page, "Notes, has a note")).toBeVisible();
+}
+
 test.slow();
 
 test("a note typed on one device appears on the other", async ({ page, secondPage }) => {
   const email = generateEmail();
   await signIn(page, email);
   await openSong(page, "Wonderwall");
-  await pressButton(page, "Notes");
-  await findField(page, "Note").fill("Keep two fingers on the third fret");
-  await pressButton(page, "Back");
+  await writeNote(page, "Keep two fingers on the third fret");
 
   await signIn(secondPage, email);
   await openSong(secondPage, "Wonderwall");
@@ -35,9 +40,7 @@ test("a guest's whole songbook arrives on a second device", async ({ page, secon
   await addFavorite(page, "Wonderwall");
   await openSong(page, "Wonderwall");
   await pressButton(page, "Transpose up");
-  await pressButton(page, "Notes");
-  await findField(page, "Note").fill("Start quietly");
-  await pressButton(page, "Back");
+  await writeNote(page, "Start quietly");
   await pressButton(page, "Back");
   await openTab(page, "Favorites");
   await pressButton(page, "Categories");

@@ -1,10 +1,11 @@
 import { findButton, findSongRow, searchSongs } from "../support/actions";
-import { expect, test } from "../support/app";
+import { expect, preparePage, test } from "../support/app";
 import { captureState } from "../support/capture";
 
 test("the songbook cannot be opened", async ({ page }) => {
   // The first page holds the lock on the database file.
   const secondPage = await page.context().newPage();
+  await preparePage(secondPage);
   await secondPage.goto("/");
   await expect(findButton(secondPage, "Try again")).toBeVisible();
   await captureState(secondPage, "error-songbook");
