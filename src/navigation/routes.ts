@@ -13,7 +13,7 @@ export type StackParamList = {
   Sheet: { songRef: string };
   Notes: { songRef: string; songTitle: string };
   Video: { videoId: string; songTitle: string };
-  /** Without `userSongId` it starts a new song, titled `initialTitle` if that is given. */
+  /** `userSongId` names a song or a draft. Without it, a new song starts with `initialTitle`. */
   Editor: { userSongId?: string; initialTitle?: string };
   Categories: undefined;
   Chords: undefined;

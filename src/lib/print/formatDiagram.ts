@@ -9,10 +9,10 @@ import {
 
 import { escapeHtml } from "./html";
 
-/** In CSS pixels. A fretboard of this size has room for finger numbers. */
+/** In CSS pixels. A diagram of this size has room for finger numbers. */
 const DIAGRAM_SIZES = {
   fretted: { width: 110, height: 95 },
-  piano: { width: 150, height: 70 },
+  piano: { width: 158, height: 70 },
 };
 
 export interface DiagramOptions extends Pick<DrawingOptions, "orientation" | "isLeftHanded"> {
