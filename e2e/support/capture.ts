@@ -4,6 +4,8 @@ import { setViewport } from "./viewport";
 
 const OUTPUT_DIRECTORY = "screenshots";
 
+const BACKGROUND_COLORS = { dark: "rgb(0, 0, 0)", light: "rgb(255, 255, 255)" };
+
 const OTHER_VIEWPORTS = {
   narrow: { width: 320, height: 640 },
   landscape: { width: 844, height: 390 },
@@ -27,8 +29,9 @@ async function saveStableScreenshot(page: Page, name: string) {
 
 /** Captures the current state in both themes. */
 export async function captureState(page: Page, name: string) {
-  for (const colorScheme of ["dark", "light"] as const) {
+  for (const [colorScheme, backgroundColor] of Object.entries(BACKGROUND_COLORS)) {
     await page.emulateMedia({ colorScheme });
+    await expect(page.locator("body")).toHaveCSS("background-color", backgroundColor);
     await saveStableScreenshot(page, `${name}.${colorScheme}`);
   }
 }
