@@ -1,3 +1,5 @@
+import { memoizeByText } from "@/lib/memoizeByText";
+
 import { type ChordTone, createTone } from "./degrees";
 import { buildFormula } from "./formula";
 import { parseNote, type SpelledNote } from "./pitchClasses";
@@ -15,13 +17,10 @@ export interface Chord {
 }
 
 const MAX_SYMBOL_LENGTH = 32;
-const MAX_CACHE_SIZE = 2000;
 const MIN_TONE_COUNT = 2;
 const SYMBOL_START = /^\(?[A-H]/;
 /** Words that the grammar matches only because H is a root. */
 const EXCLUDED_WORDS = ["Ho", "Halt"];
-
-const chordCache = new Map<string, Chord | null>();
 
 function buildChord(symbol: string): Chord | null {
   const parts = splitSymbol(symbol);
@@ -35,13 +34,10 @@ function buildChord(symbol: string): Chord | null {
   return { symbol, root, bass: parseNote(parts.bass), tones };
 }
 
+const getCachedChord = memoizeByText(buildChord);
+
 /** Parses a whole token, such as "F#m7/E" or "(G)". Returns null if `symbol` is not a chord. */
 export function parseChord(symbol: string): Chord | null {
   if (symbol.length > MAX_SYMBOL_LENGTH || !SYMBOL_START.test(symbol)) return null;
-  const cachedChord = chordCache.get(symbol);
-  if (cachedChord !== undefined) return cachedChord;
-  if (chordCache.size >= MAX_CACHE_SIZE) chordCache.clear();
-  const chord = buildChord(symbol);
-  chordCache.set(symbol, chord);
-  return chord;
+  return getCachedChord(symbol);
 }

@@ -1,4 +1,4 @@
-import { Midi, Note } from "tonal";
+import { Note } from "tonal";
 
 export type Spelling = "sharp" | "flat";
 
@@ -9,6 +9,11 @@ export interface SpelledNote {
 }
 
 export const SEMITONES_PER_OCTAVE = 12;
+
+const NOTE_NAMES = {
+  sharp: ["C", "C#", "D", "D#", "E", "F", "F#", "G", "G#", "A", "A#", "B"],
+  flat: ["C", "Db", "D", "Eb", "E", "F", "Gb", "G", "Ab", "A", "Bb", "B"],
+};
 
 const NOTE_NAME_PATTERN = /^(?:[A-Ha-h](?:[#♯]{1,2}|[b♭]{1,2})?|[CDFGcdfg]is)$/;
 
@@ -33,8 +38,5 @@ export function getPitchClass(noteName: string): number | null {
 
 /** `spellPitchClass(10, "flat")` is "Bb". Any integer is reduced modulo 12. */
 export function spellPitchClass(pitchClass: number, spelling: Spelling): string {
-  return Midi.midiToNoteName(toPitchClass(pitchClass), {
-    pitchClass: true,
-    sharps: spelling === "sharp",
-  });
+  return NOTE_NAMES[spelling][toPitchClass(pitchClass)] ?? "";
 }

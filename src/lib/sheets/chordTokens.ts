@@ -1,4 +1,5 @@
 import { parseChord } from "@/lib/chords";
+import { memoizeByText } from "@/lib/memoizeByText";
 
 import type { SheetChord } from "./types";
 
@@ -27,12 +28,18 @@ export function splitDecorations(text: string): DecoratedChord {
   return { prefix: match?.[1] ?? "", core: match?.[2] ?? text, suffix: match?.[3] ?? "" };
 }
 
-/** Reads a token as a chord, with its root and bass in either case. Returns null for other text. */
-export function readChordToken(text: string): SheetChord | null {
-  if (text.length > MAX_CHORD_LENGTH || !ROOT_PATTERN.test(text)) return null;
+function buildChord(text: string): SheetChord | null {
+  if (!ROOT_PATTERN.test(text)) return null;
   const { core } = splitDecorations(text);
   const symbol = core.replace(LOWERCASE_NOTE_PATTERN, (note) => note.toUpperCase());
   return parseChord(symbol) ? { text, symbol } : null;
+}
+
+const getCachedChord = memoizeByText(buildChord);
+
+/** Reads a token as a chord, with its root and bass in either case. Returns null for other text. */
+export function readChordToken(text: string): SheetChord | null {
+  return text.length > MAX_CHORD_LENGTH ? null : getCachedChord(text);
 }
 
 export function hasLowercaseRoot(text: string): boolean {

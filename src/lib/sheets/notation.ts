@@ -17,13 +17,16 @@ const B_NOTE_PATTERN = /(^|\/)B(?![b#♭♯])/g;
 const BARE_ROOT_PATTERN = /^[A-H][#b♯♭]?(?=$|[/679]|11|13|add)/;
 
 export function detectNotation(lines: SheetLine[]): Notation {
-  const symbolsByText = new Map<string, string>();
-  forEachChord(lines, (text, symbol) => symbolsByText.set(text, symbol));
-  const texts = [...symbolsByText.keys()];
-  return {
-    isGerman: [...symbolsByText.values()].some((symbol) => symbol.includes("H")),
-    isLowercaseMinor: texts.some(hasLowercaseRoot) && !texts.every(hasLowercaseRoot),
-  };
+  let isGerman = false;
+  let hasLowercase = false;
+  let hasUppercase = false;
+  forEachChord(lines, (text, symbol) => {
+    const isLowercase = text !== symbol && hasLowercaseRoot(text);
+    isGerman ||= symbol.includes("H");
+    hasLowercase ||= isLowercase;
+    hasUppercase ||= !isLowercase;
+  });
+  return { isGerman, isLowercaseMinor: hasLowercase && hasUppercase };
 }
 
 /** Gives every chord its standard symbol, and keeps its text. */

@@ -1,6 +1,7 @@
 import type { LineContent, PositionedChord, Sheet, SheetChord, SheetLine } from "./types";
 
 type ChordMapper = (chord: SheetChord) => SheetChord;
+type ChordVisitor = (text: string, symbol: string) => void;
 
 /** Lists the standard symbols of a sheet's chords: distinct, in order of first appearance. */
 export function listChordSymbols(sheet: Sheet): string[] {
@@ -15,19 +16,20 @@ export function listChordSequence(lines: SheetLine[]): string[] {
 }
 
 /** Visits every chord in playing order, but no annotation. */
-export function forEachChord(
-  lines: SheetLine[],
-  visit: (text: string, symbol: string) => void,
-): void {
-  function visitChord(chord: SheetChord | null): void {
-    if (chord?.symbol) visit(chord.text, chord.symbol);
-  }
-
+export function forEachChord(lines: SheetLine[], visit: ChordVisitor): void {
   for (const { content } of lines) {
-    if (content.kind === "lyrics") content.segments.forEach(({ chord }) => visitChord(chord));
-    if (content.kind === "chords") content.chords.forEach(visitChord);
-    if (content.kind === "tab") content.staff.chords.forEach(visitChord);
+    if (content.kind === "lyrics") {
+      for (const { chord } of content.segments) visitChord(chord, visit);
+    } else if (content.kind === "chords") {
+      for (const chord of content.chords) visitChord(chord, visit);
+    } else if (content.kind === "tab") {
+      for (const chord of content.staff.chords) visitChord(chord, visit);
+    }
   }
+}
+
+function visitChord(chord: SheetChord | null, visit: ChordVisitor): void {
+  if (chord?.symbol) visit(chord.text, chord.symbol);
 }
 
 /** Replaces every chord, but no annotation. `convert` runs once for each distinct chord text. */

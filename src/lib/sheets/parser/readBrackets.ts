@@ -1,16 +1,15 @@
-import { isMarker } from "@/lib/sheets/chordTokens";
+import { isMarker, readChordToken } from "@/lib/sheets/chordTokens";
 import { measureChord, measureText, positionWords } from "@/lib/sheets/columns";
 import type { LineContent, PositionedChord, Segment, SheetChord } from "@/lib/sheets/types";
 
-import type { ChordTable } from "./ChordTable";
 import { readJoinedChords } from "./readChordLine";
 
 const OPTIONAL_CHORDS_PATTERN = /\(\[([A-H][^[\]]{0,12}(?:\] {0,3}\[[A-H][^[\]]{0,12}){0,8})\]\)/g;
 const LYRIC_LETTER_PATTERN = /[abd-mo-wyz]/i;
 
 /** Splits a line at its bracketed chords. Brackets that hold anything else stay in the text. */
-export function splitAtBrackets(writtenLine: string, table: ChordTable): Segment[] {
-  const line = writtenLine.includes("([") ? encloseParentheses(writtenLine, table) : writtenLine;
+export function splitAtBrackets(writtenLine: string): Segment[] {
+  const line = writtenLine.includes("([") ? encloseParentheses(writtenLine) : writtenLine;
   const segments: Segment[] = [];
   let chord: SheetChord | null = null;
   let textStart = 0;
@@ -21,7 +20,7 @@ export function splitAtBrackets(writtenLine: string, table: ChordTable): Segment
     const nextOpenIndex = line.indexOf("[", openIndex + 1);
     const isInnermost = nextOpenIndex < 0 || nextOpenIndex > closeIndex;
     if (isInnermost) {
-      for (const next of readBracket(line.slice(openIndex + 1, closeIndex), table)) {
+      for (const next of readBracket(line.slice(openIndex + 1, closeIndex))) {
         const text = line.slice(textStart, openIndex);
         if (chord || text !== "") segments.push({ chord, text });
         chord = next;
@@ -37,22 +36,22 @@ export function splitAtBrackets(writtenLine: string, table: ChordTable): Segment
 }
 
 /** Rewrites `([A] [Dm])` as `[(A] [Dm)]`, so that the parentheses show with the chords. */
-function encloseParentheses(line: string, table: ChordTable): string {
+function encloseParentheses(line: string): string {
   return line.replace(OPTIONAL_CHORDS_PATTERN, (text, content: string) => {
-    const hasOnlyChords = content.split(/\] *\[/).every((token) => table.readChord(token));
+    const hasOnlyChords = content.split(/\] *\[/).every((token) => readChordToken(token));
     return hasOnlyChords ? `[(${content})]` : text;
   });
 }
 
-function readBracket(content: string, table: ChordTable): SheetChord[] {
-  const chord = table.readChord(content);
+function readBracket(content: string): SheetChord[] {
+  const chord = readChordToken(content);
   if (chord) return [chord];
 
   const text = content.trim();
   const isAnnotation = text.startsWith("*") && text.length > 1;
   if (isAnnotation) return [{ text: text.slice(1).trim(), symbol: null }];
 
-  const groups = text.split(/ +/).map((word) => readJoinedChords(word, table));
+  const groups = text.split(/ +/).map((word) => readJoinedChords(word));
   return groups.every((group) => group !== null) ? groups.flat() : [];
 }
 

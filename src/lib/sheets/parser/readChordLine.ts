@@ -1,8 +1,6 @@
-import { hasLowercaseRoot, isMarker, isNoChord } from "@/lib/sheets/chordTokens";
+import { hasLowercaseRoot, isMarker, isNoChord, readChordToken } from "@/lib/sheets/chordTokens";
 import { measureChord } from "@/lib/sheets/columns";
 import type { PositionedChord, SheetChord } from "@/lib/sheets/types";
-
-import type { ChordTable } from "./ChordTable";
 
 const TOKEN_PATTERN = / +|:?\|+[:\]]?|:|[^ |:]+/g;
 const JOINER_PATTERN = /(\([A-H][^()]{0,12}\)|[-–,~>…]+|\.+|\/{2,}|\/$)/;
@@ -25,9 +23,9 @@ const MIN_CHORDS_PER_WORD = 4;
  * Reads a line of chords, bars and markers, which may hold a label or a few words of remarks.
  * Returns null for lyrics, and for tunings and fingering legends, which must not be transposed.
  */
-export function readChordLine(line: string, table: ChordTable): PositionedChord[] | null {
+export function readChordLine(line: string): PositionedChord[] | null {
   const labelLength = LABEL_PATTERN.exec(line)?.[0].length ?? 0;
-  const maskedLine = maskRemarks(line, table);
+  const maskedLine = maskRemarks(line);
   const tokens: PositionedChord[] = [];
   let wordCount = 0;
   let nextIndex = 0;
@@ -43,7 +41,7 @@ export function readChordLine(line: string, table: ChordTable): PositionedChord[
     const isLabel = index < labelLength;
     const isRemark = maskedLine[index] === " ";
     const isText = isLabel || (isRemark && AMBIGUOUS_WORD_PATTERN.test(text));
-    const parts = isText ? null : readJoinedChords(text, table);
+    const parts = isText ? null : readJoinedChords(text);
     if (!parts && !isLabel && !isRemark && !UNKNOWN_CHORD_PATTERN.test(text)) wordCount += 1;
 
     for (const part of parts ?? [{ text, symbol: null }]) {
@@ -58,10 +56,10 @@ export function readChordLine(line: string, table: ChordTable): PositionedChord[
 }
 
 /** Replaces words in parentheses, such as `(let ring)`, with as many spaces. */
-function maskRemarks(line: string, table: ChordTable): string {
+function maskRemarks(line: string): string {
   if (!line.includes("(")) return line;
   return line.replace(PARENTHESES_PATTERN, (text) => {
-    const hasWords = text.split(/ +/).some((word) => !readJoinedChords(word, table));
+    const hasWords = text.split(/ +/).some((word) => !readJoinedChords(word));
     return hasWords ? " ".repeat(text.length) : text;
   });
 }
@@ -75,19 +73,19 @@ export function isChordLegend(line: string): boolean {
 }
 
 /** Reads a chord, a marker, or several without spaces (`G-D-Em`). Returns null for a word. */
-export function readJoinedChords(text: string, table: ChordTable): SheetChord[] | null {
-  const token = readChordOrMarker(text, table);
+export function readJoinedChords(text: string): SheetChord[] | null {
+  const token = readChordOrMarker(text);
   if (token) return [token];
   if (hasLowercaseRoot(text) || !JOINER_PATTERN.test(text)) return null;
 
   const parts = text.split(JOINER_PATTERN).filter((part) => part !== "");
   if (parts.some(hasLowercaseRoot)) return null;
-  const tokens = parts.map((part) => readChordOrMarker(part, table));
+  const tokens = parts.map((part) => readChordOrMarker(part));
   return tokens.every((part) => part !== null) ? tokens : null;
 }
 
-function readChordOrMarker(text: string, table: ChordTable): SheetChord | null {
-  return table.readChord(text) ?? (isMarker(text) ? { text, symbol: null } : null);
+function readChordOrMarker(text: string): SheetChord | null {
+  return readChordToken(text) ?? (isMarker(text) ? { text, symbol: null } : null);
 }
 
 function isChordLine(line: string, tokens: SheetChord[], wordCount: number): boolean {

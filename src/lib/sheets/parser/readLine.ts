@@ -1,6 +1,5 @@
 import type { PositionedChord } from "@/lib/sheets/types";
 
-import type { ChordTable } from "./ChordTable";
 import { stripChordMarkup } from "./normalizeLines";
 import { createBracketedLine, flattenSegments, hasChords, splitAtBrackets } from "./readBrackets";
 import { isChordLegend, readChordLine } from "./readChordLine";
@@ -19,7 +18,6 @@ type PlainLine =
 export type ClassifiedLine = Statement | PlainLine;
 
 export interface LineContext {
-  table: ChordTable;
   hasDirectives: boolean;
   isInTabBlock: boolean;
   /** True until the first line with chords. */
@@ -36,15 +34,15 @@ const DASH_JOINED_CHORDS_PATTERN = /^[^|]*-[A-G]/;
 export function readLine(line: string, context: LineContext): ClassifiedLine[] {
   if (line === "") return [{ kind: "blank" }];
   if (isSourceComment(line, context)) return [{ kind: "sourceComment", source: line }];
+  if (isOnlyMusic(line)) return [readMusicLine(line)];
 
   const directive = readDirective(line);
   if (directive) return expandDirective(directive, context);
-  if (isOnlyMusic(line)) return [readMusicLine(line, context.table)];
   if (isTabLine(line, context)) return [{ kind: "staffLine", text: line }];
 
   const text = unwrapBraces(line) ?? line;
   if (text === "" || isDivider(text)) return [{ kind: "blank" }];
-  return readNewMetadata(text, context) ?? readContentLine(text, context.table);
+  return readNewMetadata(text, context) ?? readContentLine(text);
 }
 
 /** `#1 on the list` is a lyric, and so is `#word` outside ChordPro files. */
@@ -58,20 +56,19 @@ function isOnlyMusic(line: string): boolean {
   return CHORD_BEFORE_WORD_PATTERN.test(line) && !OTHER_SYNTAX_PATTERN.test(line);
 }
 
-function isTabLine(line: string, { table, isInTabBlock }: LineContext): boolean {
+function isTabLine(line: string, { isInTabBlock }: LineContext): boolean {
   if (!isStaffLine(line, isInTabBlock)) return false;
-  return !DASH_JOINED_CHORDS_PATTERN.test(line) || readChordLine(line, table) === null;
+  return !DASH_JOINED_CHORDS_PATTERN.test(line) || readChordLine(line) === null;
 }
 
 function expandDirective(directive: Directive, context: LineContext): ClassifiedLine[] {
-  const { table } = context;
   const { name, value } = directive;
   if (name !== "comment" && name !== "highlight") return [directive];
   if (value === "") return [];
 
-  const statements = readNewMetadata(value, context) ?? readHeadingLine(value, table);
+  const statements = readNewMetadata(value, context) ?? readHeadingLine(value);
   if (statements) return statements;
-  const segments = splitAtBrackets(value, table);
+  const segments = splitAtBrackets(value);
   if (hasChords(segments)) return [{ kind: "chords", chords: flattenSegments(segments) }];
   return [{ kind: name === "highlight" ? "heading" : "comment", text: value }];
 }
@@ -84,7 +81,7 @@ function readNewMetadata(line: string, context: LineContext): ClassifiedLine[] |
   if (directives.length === statements.length) return directives;
 
   // The rest of the line may be music, as in `Intro: G D (capo 2)`.
-  const rest = readContentLine(line, context.table);
+  const rest = readContentLine(line);
   return rest[0]?.kind === "plainText" ? statements : [...directives, ...rest];
 }
 
@@ -94,47 +91,47 @@ function isOpenField({ name }: Directive, { directiveValues, isInHeader }: LineC
   return isInHeader || name === "key" || name === "capo";
 }
 
-function readContentLine(line: string, table: ChordTable): ClassifiedLine[] {
-  return readHeadingLine(line, table) ?? [readMusicLine(line, table)];
+function readContentLine(line: string): ClassifiedLine[] {
+  return readHeadingLine(line) ?? [readMusicLine(line)];
 }
 
-function readHeadingLine(line: string, table: ChordTable): ClassifiedLine[] | null {
+function readHeadingLine(line: string): ClassifiedLine[] | null {
   const heading = readHeading(line);
   if (!heading) return null;
   const statement: Statement = { kind: "heading", text: heading.text };
   if (heading.remainder === "") return [statement];
 
   // Chords after a heading are a passage of their own, not the chords of the next line.
-  const music = readMusicLine(heading.remainder, table);
+  const music = readMusicLine(heading.remainder);
   return [
     statement,
     music.kind === "plainChords" ? { kind: "chords", chords: music.chords } : music,
   ];
 }
 
-function readMusicLine(line: string, table: ChordTable): ClassifiedLine {
-  if (line.includes("[ch]")) return readMarkupLine(line, table);
-  return readBracketedLine(line, table) ?? readUnmarkedLine(line, table);
+function readMusicLine(line: string): ClassifiedLine {
+  if (line.includes("[ch]")) return readMarkupLine(line);
+  return readBracketedLine(line) ?? readUnmarkedLine(line);
 }
 
-function readMarkupLine(line: string, table: ChordTable): ClassifiedLine {
+function readMarkupLine(line: string): ClassifiedLine {
   const text = stripChordMarkup(line);
-  const unmarked = readUnmarkedLine(text, table);
+  const unmarked = readUnmarkedLine(text);
   if (unmarked.kind === "plainChords" || isChordLegend(text)) return unmarked;
   const bracketedText = line.replaceAll("[ch]", "[").replaceAll("[/ch]", "]");
-  return readBracketedLine(bracketedText, table) ?? unmarked;
+  return readBracketedLine(bracketedText) ?? unmarked;
 }
 
-function readBracketedLine(line: string, table: ChordTable): Statement | null {
+function readBracketedLine(line: string): Statement | null {
   if (!line.includes("[")) return null;
-  const segments = splitAtBrackets(line.trimStart(), table);
+  const segments = splitAtBrackets(line.trimStart());
   if (!hasChords(segments)) return null;
   // In `G  D  [x2]` only the marker is bracketed.
   const hasOnlyMarkers = segments.every((segment) => !segment.chord?.symbol);
-  return hasOnlyMarkers && readChordLine(line, table) ? null : createBracketedLine(segments);
+  return hasOnlyMarkers && readChordLine(line) ? null : createBracketedLine(segments);
 }
 
-function readUnmarkedLine(line: string, table: ChordTable): PlainLine {
-  const chords = readChordLine(line, table);
+function readUnmarkedLine(line: string): PlainLine {
+  const chords = readChordLine(line);
   return chords ? { kind: "plainChords", chords } : { kind: "plainText", text: line };
 }

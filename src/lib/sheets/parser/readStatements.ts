@@ -3,7 +3,6 @@ import { measureIndent, shiftColumns } from "@/lib/sheets/columns";
 import { splitSegments } from "@/lib/sheets/splitSegments";
 import type { PositionedChord } from "@/lib/sheets/types";
 
-import { ChordTable } from "./ChordTable";
 import { normalizeLines } from "./normalizeLines";
 import { expandReferences, splitInlineDirectives } from "./readDirective";
 import { type LineContext, type ClassifiedLine, readLine } from "./readLine";
@@ -23,7 +22,6 @@ export function readStatements(body: string): Statement[] {
 
 function classifyLines(lines: string[]): ClassifiedLine[] {
   const context: LineContext = {
-    table: new ChordTable(),
     hasDirectives: lines.some((line) => line.startsWith("{")),
     isInTabBlock: false,
     isInHeader: true,
