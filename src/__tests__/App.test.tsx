@@ -31,7 +31,7 @@ test("a setting survives a restart", async () => {
   const services = await renderApp();
   await pressButton("Settings");
   fireEvent(screen.getByLabelText("Stop when I stop playing"), "valueChange", true);
-  screen.unmount();
+  await screen.unmountAsync();
 
   await renderApp(services);
   await pressButton("Settings");

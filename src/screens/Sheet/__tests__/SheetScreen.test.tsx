@@ -69,7 +69,7 @@ test("the offset and the speed survive a restart", async () => {
   await pressButton("Transpose down");
   fireEvent(screen.getByLabelText("Scroll speed"), "valueChange", 9);
   await advanceTime(1000);
-  screen.unmount();
+  await screen.unmountAsync();
 
   await renderApp(services);
   await openSong("Low Tide");
