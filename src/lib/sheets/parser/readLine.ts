@@ -1,3 +1,4 @@
+import { readChordToken } from "@/lib/sheets/chordTokens";
 import type { PositionedChord } from "@/lib/sheets/types";
 
 import { stripChordMarkup } from "./normalizeLines";
@@ -27,7 +28,7 @@ export interface LineContext {
 }
 
 const CHORD_BEFORE_WORD_PATTERN = /\][A-Za-z]/;
-const OTHER_SYNTAX_PATTERN = /[:{(|]|--|^ *\[(?:[^A-H]|[^\]]{4})/;
+const OTHER_SYNTAX_PATTERN = /[:{(|]|--/;
 const DASH_JOINED_CHORDS_PATTERN = /^[^|]*-[A-G]/;
 
 /** Classifies one normalized line. A line such as `Intro: G D` gives more than one result. */
@@ -53,7 +54,12 @@ function isSourceComment(line: string, { hasDirectives }: LineContext): boolean 
 
 /** Recognizes the most common line, lyrics with bracketed chords, without trying every format. */
 function isOnlyMusic(line: string): boolean {
-  return CHORD_BEFORE_WORD_PATTERN.test(line) && !OTHER_SYNTAX_PATTERN.test(line);
+  if (!CHORD_BEFORE_WORD_PATTERN.test(line) || OTHER_SYNTAX_PATTERN.test(line)) return false;
+  return !startsWithLabel(line.trimStart());
+}
+
+function startsWithLabel(text: string): boolean {
+  return text.startsWith("[") && !readChordToken(text.slice(1, text.indexOf("]")));
 }
 
 function isTabLine(line: string, { isInTabBlock }: LineContext): boolean {
