@@ -11,7 +11,8 @@ export async function runTransaction<Result>(
     await connection.executeStatement("COMMIT", []);
     return result;
   } catch (error) {
-    await connection.executeStatement("ROLLBACK", []);
+    // After a full disk or an I/O error SQLite may have rolled back already, and ROLLBACK then fails.
+    await connection.executeStatement("ROLLBACK", []).catch(() => {});
     throw error;
   }
 }

@@ -62,6 +62,15 @@ describe("transactions", () => {
     expect(await listCategories(database)).toEqual([]);
   });
 
+  test("a full disk is reported as such, although SQLite has already rolled back", async () => {
+    const { database } = await openTestDatabase();
+    await database.read((orm) => orm.run("PRAGMA max_page_count = 1"));
+
+    await expect(createCategory(database, "a".repeat(10_000))).rejects.toMatchObject({
+      cause: { message: "database or disk is full" },
+    });
+  });
+
   test("overlapping edits all commit", async () => {
     const { database } = await openTestDatabase();
 
