@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 
-import type { UserSongFields } from "@/lib/songs/validation";
+import { removeUnstorableCharacters, type UserSongFields } from "@/lib/songs/validation";
 
 import type { Database, DatabaseChange } from "./database";
 import { songDrafts } from "./schema";
@@ -45,7 +45,14 @@ export async function writeSongDraft(
   database: Database,
   { id, fields, songUpdatedAt }: SongDraft,
 ): Promise<void> {
-  const columns = { ...fields, songUpdatedAt };
+  // On iOS, expo-sqlite truncates a text at its first NUL character.
+  const columns = {
+    title: removeUnstorableCharacters(fields.title),
+    artist: removeUnstorableCharacters(fields.artist),
+    key: removeUnstorableCharacters(fields.key),
+    body: removeUnstorableCharacters(fields.body),
+    songUpdatedAt,
+  };
   await database.write(DRAFT_CHANGE, (orm) =>
     orm
       .insert(songDrafts)

@@ -20,6 +20,12 @@ test("a draft reads back as typed", async () => {
   expect(await getSongDraft(database, DRAFT.id)).toEqual(DRAFT);
 });
 
+test("a draft is stored without a pasted NUL character", async () => {
+  await writeSongDraft(database, { ...DRAFT, fields: { ...DRAFT.fields, body: "[C]Row\0 home" } });
+
+  expect((await getSongDraft(database, DRAFT.id)).fields.body).toBe("[C]Row home");
+});
+
 test("a second write replaces the draft", async () => {
   await writeSongDraft(database, { ...DRAFT, fields: { ...DRAFT.fields, title: "Ebb" } });
 
