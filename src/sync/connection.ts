@@ -2,9 +2,10 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import { attachBearerToken } from "@/api/accounts";
-import type { ApiClient } from "@/api/client";
+import type { ApiClient, ApiSchemas } from "@/api/client";
 import type { Unsubscribe } from "@/services/types";
 import type { Database } from "@/storage/database";
+import { bindToAccount } from "@/storage/sync/state";
 
 import { syncDatabase } from "./engine";
 import { startScheduler, type SyncProgress } from "./scheduler";
@@ -25,12 +26,15 @@ export interface Connection {
 export function openConnection(
   { api, progressStore, connectSocket }: ConnectionOptions,
   database: Database,
-  token: string,
+  { userId, token }: ApiSchemas["Credentials"],
 ): Connection {
   const scheduler = startScheduler({
     database,
     progressStore,
-    runSync: (signal) => syncDatabase({ database, api, token, signal }),
+    async runSync(signal) {
+      await bindToAccount(database, userId);
+      await syncDatabase({ database, api, token, signal });
+    },
   });
   const detachToken = attachBearerToken(api, token);
   const disconnectSocket = connectSocket(token, scheduler.requestSync);

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Services } from "@/services/types";
 import { openDatabase, type Database, type DatabaseServices } from "@/storage/database";
 import {
+  createAccountRegistry,
+  INITIAL_FILE_NAME,
   loadAccountRegistry,
   registerAccountDeletion,
   registerSignIn,
@@ -11,7 +13,7 @@ import {
   type AccountRegistry,
   type AccountStatus,
 } from "@/storage/sync/accountRegistry";
-import { bindToAccount } from "@/storage/sync/state";
+import { getBoundUserId, unbindFromAccount } from "@/storage/sync/state";
 
 import { openConnection, type Connection, type ConnectionOptions } from "./connection";
 
@@ -52,8 +54,11 @@ export class DeviceAccount {
     services: AccountServices,
     options: ConnectionOptions,
   ): Promise<DeviceAccount> {
-    const registry = await loadAccountRegistry(services.keyValueStore);
-    const database = await openDatabase(services, registry.openFile.fileName);
+    const storedRegistry = await loadAccountRegistry(services.keyValueStore);
+    const fileName = storedRegistry?.openFile.fileName ?? INITIAL_FILE_NAME;
+    const database = await openDatabase(services, fileName);
+    // A device backup can restore an account's file without the registry.
+    const registry = storedRegistry ?? createAccountRegistry(await getBoundUserId(database));
     const { userId } = registry.openFile;
     if (registry.status !== "signedIn" || userId === null) {
       return new DeviceAccount(services, options, registry, database);
@@ -63,25 +68,26 @@ export class DeviceAccount {
     if (token === null) {
       return new DeviceAccount(services, options, { ...registry, status: "expired" }, database);
     }
-    // A device backup can restore the registry without the file.
-    await bindToAccount(database, userId);
     const account = new DeviceAccount(services, options, registry, database);
-    account.connection = openConnection(options, database, token);
+    account.connection = openConnection(options, database, { userId, token });
     return account;
   }
 
-  async signIn(account: Account, token: string): Promise<void> {
+  get database(): Database {
+    return this.store.getState().database;
+  }
+
+  async signIn({ userId, email }: Account, token: string): Promise<void> {
     await this.signOut("guest");
-    const registry = registerSignIn(this.registry, account);
+    const registry = registerSignIn(this.registry, { userId, email });
     const { fileName } = registry.openFile;
-    const previousDatabase = this.store.getState().database;
+    const previousDatabase = this.database;
     const isSameFile = fileName === previousDatabase.fileName;
     const database = isSameFile ? previousDatabase : await openDatabase(this.services, fileName);
 
-    await bindToAccount(database, account.userId);
     await this.services.tokenStore.writeToken(token);
     await this.commitRegistry(registry, database);
-    this.connection = openConnection(this.connectionOptions, database, token);
+    this.connection = openConnection(this.connectionOptions, database, { userId, token });
     if (!isSameFile) {
       await previousDatabase.close();
     }
@@ -93,17 +99,18 @@ export class DeviceAccount {
   }
 
   /** The songbook stays open, and the next account to sign in adopts it. */
-  releaseSongbook(): Promise<void> {
-    return this.disconnect(registerAccountDeletion(this.registry));
+  async releaseSongbook(): Promise<void> {
+    await this.disconnect(registerAccountDeletion(this.registry));
+    await unbindFromAccount(this.database);
   }
 
   async close(): Promise<void> {
     this.closeConnection();
-    await this.store.getState().database.close();
+    await this.database.close();
   }
 
   private async disconnect(registry: AccountRegistry): Promise<void> {
-    await this.commitRegistry(registry, this.store.getState().database);
+    await this.commitRegistry(registry, this.database);
     this.closeConnection();
     await this.services.tokenStore.deleteToken();
   }

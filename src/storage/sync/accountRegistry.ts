@@ -7,6 +7,8 @@ import { readStoredJson } from "@/storage/storedJson";
 /** The suffix is the format version. */
 const REGISTRY_KEY = "accounts.v1";
 
+export const INITIAL_FILE_NAME = "songbook.db";
+
 /** "expired" means that the server refused the token, and the user has not signed in again. */
 const ACCOUNT_STATUSES = ["guest", "signedIn", "expired"] as const;
 
@@ -34,15 +36,19 @@ export interface Account {
   email: string;
 }
 
-const INITIAL_REGISTRY: AccountRegistry = {
-  status: "guest",
-  openFile: { fileName: "songbook.db", userId: null, email: null },
-  otherFiles: [],
-};
+/** The registry of a signed-out device whose initial file belongs to `userId`. */
+export function createAccountRegistry(userId: string | null): AccountRegistry {
+  return {
+    status: "guest",
+    openFile: { fileName: INITIAL_FILE_NAME, userId, email: null },
+    otherFiles: [],
+  };
+}
 
-export async function loadAccountRegistry(store: KeyValueStore): Promise<AccountRegistry> {
+/** Returns null if no valid registry is stored. */
+export async function loadAccountRegistry(store: KeyValueStore): Promise<AccountRegistry | null> {
   const registry = await readStoredJson(store, REGISTRY_KEY);
-  return registrySchema.isValidSync(registry, { strict: true }) ? registry : INITIAL_REGISTRY;
+  return registrySchema.isValidSync(registry, { strict: true }) ? registry : null;
 }
 
 export function saveAccountRegistry(

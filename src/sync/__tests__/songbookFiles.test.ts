@@ -1,3 +1,4 @@
+import { createFakeKeyValueStore } from "@testing/fakeStores";
 import { buildSong } from "@testing/songs";
 import { createInMemorySqlOpener } from "@testing/sqlConnections";
 
@@ -41,6 +42,18 @@ test("the first account adopts the guest's songbook", async () => {
 test("a favorite that the guest removed is not removed from the account", async () => {
   const app = await createSessionFixture();
   await addFavorites(app.account.database, [buildSong("Tide")]);
+  await removeFavorite(app.account.database, "Tide");
+
+  await app.signIn();
+
+  expect(app.server.listPushedRecords("favorites")).toEqual([]);
+});
+
+test("a favorite removed after a failed sign-in is not removed from the account", async () => {
+  const app = await createSessionFixture();
+  await addFavorites(app.account.database, [buildSong("Tide")]);
+  jest.spyOn(app.services.tokenStore, "writeToken").mockRejectedValueOnce(new Error("Locked"));
+  await expect(app.signIn()).rejects.toThrow("Locked");
   await removeFavorite(app.account.database, "Tide");
 
   await app.signIn();
@@ -147,4 +160,40 @@ test("a signed-in account whose file is missing pulls everything, once", async (
   await app.session.requestSync();
 
   expect(app.server.requests.map(({ body }) => body.since)).toEqual([null, SERVER_TIME]);
+});
+
+describe("a songbook restored from a backup without the account registry", () => {
+  async function restartWithoutRegistry(app) {
+    app.services.keyValueStore = createFakeKeyValueStore();
+    await app.restart();
+  }
+
+  test("is not uploaded to a different account", async () => {
+    const app = await createSyncedApp();
+    await restartWithoutRegistry(app);
+
+    await app.signIn("ben@example.com");
+
+    expect(listPushedNames(app)).toEqual([]);
+  });
+
+  test("returns to its own account", async () => {
+    const app = await createSyncedApp();
+    await restartWithoutRegistry(app);
+    await app.signIn("ben@example.com");
+
+    await app.signIn("ana@example.com");
+
+    expect(await listShownNames(app)).toEqual(["Waltzes"]);
+  });
+
+  test("is adopted if its account was deleted", async () => {
+    const app = await createSyncedApp();
+    await app.session.deleteAccount();
+    await restartWithoutRegistry(app);
+
+    await app.signIn("ben@example.com");
+
+    expect(listPushedNames(app)).toEqual(["Waltzes"]);
+  });
 });
