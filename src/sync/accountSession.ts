@@ -89,7 +89,7 @@ export async function openAccountSession(
 
   progressStore.subscribe((progress) => {
     if (progress.status === "failed" && isTokenRefused(progress.error)) {
-      void expireConnection();
+      expireConnection().catch((error) => progressStore.setState({ status: "failed", error }));
     }
   });
 
@@ -109,7 +109,7 @@ export async function openAccountSession(
     deleteAccount: () => mutex.runExclusive(() => deleteAccount(account, api)),
     requestSync,
     async syncNow() {
-      await clearRejections(account.store.getState().database);
+      await clearRejections(account.database);
       await requestSync();
     },
     close: () => mutex.runExclusive(() => account.close()),

@@ -110,6 +110,20 @@ test("a 401 signs out, and that state outlasts a restart", async () => {
   expect(await app.services.tokenStore.readToken()).toBeNull();
 });
 
+test("a failure to store the sign-out after a 401 is reported as a failed sync", async () => {
+  const app = await createSessionFixture();
+  await app.signIn();
+  app.services.keyValueStore.setItem = () => Promise.reject(new Error("Disk full"));
+  app.server.queueAnswer(() => buildErrorResponse(401, "token_not_valid"));
+  const errors = [];
+  app.session.progressStore.subscribe(({ error }) => errors.push(error));
+
+  await app.session.requestSync();
+  await app.session.close();
+
+  expect(errors).toContainEqual(new Error("Disk full"));
+});
+
 test("a 503 does not sign out", async () => {
   const app = await createSessionFixture();
   await app.signIn();
