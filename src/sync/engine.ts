@@ -5,13 +5,15 @@ import { readBatch, type Batch } from "@/storage/sync/batch";
 import { storeOutcome } from "@/storage/sync/outcome";
 import { rejectBatch } from "@/storage/sync/pushedRows";
 
+import { estimateClockOffsetMs } from "./clockOffset";
 import { isRequestTooLarge } from "./errors";
 import { convertToPulledRows } from "./pulledRecords";
 import { convertToPushedChanges } from "./pushedRecords";
 
+const MAX_BATCH_RECORD_COUNT = 500;
 const OVERSIZED_RECORD_REASON = "The record exceeds the server's request size limit.";
 
-export interface SyncTarget {
+interface SyncTarget {
   /** Already bound to the account of `token` by `bindToAccount`. */
   database: Database;
   api: ApiClient;
@@ -25,6 +27,7 @@ async function exchangeBatch(
   { database, api, token, signal }: SyncTarget,
   batch: Batch,
 ): Promise<boolean> {
+  const requestTime = database.getTime();
   const response = await postSync(api, token, {
     since: batch.cursor,
     deviceId: batch.deviceId,
@@ -33,28 +36,31 @@ async function exchangeBatch(
   if (signal.aborted) {
     return false;
   }
-  // Latency makes this an underestimate, so an edit is never stamped ahead of the server's clock.
-  const clockOffsetMs = Date.parse(response.serverTime) - database.getTime();
+  const clockOffsetMs = estimateClockOffsetMs(batch.clockOffsetMs, {
+    requestTime,
+    serverTime: Date.parse(response.serverTime),
+    responseTime: database.getTime(),
+  });
   await storeOutcome(database, batch, {
     pulledRows: convertToPulledRows(response.changes),
     rejections: response.rejected,
     cursor: response.serverTime,
-    clockOffsetMs: response.hasMore ? null : clockOffsetMs,
+    isLastPage: !response.hasMore,
+    clockOffsetMs,
   });
   return response.hasMore;
 }
 
-/** As `exchangeBatch`, but a record that is too large by itself does not block the others. */
-async function exchangeOrRejectBatch(target: SyncTarget, batch: Batch): Promise<boolean> {
-  try {
-    return await exchangeBatch(target, batch);
-  } catch (error) {
-    if (!isRequestTooLarge(error) || batch.recordCount !== 1) {
-      throw error;
-    }
-    await rejectBatch(target.database, batch, OVERSIZED_RECORD_REASON);
-    return true;
+/**
+ * Returns the record limit of the next batch: half of `batch`, since a proxy may accept less than
+ * the server. A record that is too large by itself is rejected, so that it blocks no others.
+ */
+async function handleOversizedBatch(database: Database, batch: Batch): Promise<number> {
+  if (batch.recordCount > 1) {
+    return Math.ceil(batch.recordCount / 2);
   }
+  await rejectBatch(database, batch, OVERSIZED_RECORD_REASON);
+  return MAX_BATCH_RECORD_COUNT;
 }
 
 /**
@@ -62,12 +68,20 @@ async function exchangeOrRejectBatch(target: SyncTarget, batch: Batch): Promise<
  * unacknowledged records stay pending. Runs must not overlap; the scheduler ensures that.
  */
 export async function syncDatabase(target: SyncTarget): Promise<void> {
+  let maxRecordCount = MAX_BATCH_RECORD_COUNT;
   let mustPull = true;
   while (!target.signal.aborted) {
-    const batch = await readBatch(target.database);
+    const batch = await readBatch(target.database, maxRecordCount);
     if (!mustPull && batch.recordCount === 0) {
       return;
     }
-    mustPull = await exchangeOrRejectBatch(target, batch);
+    try {
+      mustPull = await exchangeBatch(target, batch);
+    } catch (error) {
+      if (!isRequestTooLarge(error) || batch.recordCount === 0) {
+        throw error;
+      }
+      maxRecordCount = await handleOversizedBatch(target.database, batch);
+    }
   }
 }

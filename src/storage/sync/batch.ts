@@ -12,7 +12,6 @@ import {
 import { selectSyncState } from "./state";
 import { listPendingTypes } from "./summary";
 
-const MAX_BATCH_RECORD_COUNT = 500;
 /** In UTF-16 code units. Each takes at most 3 bytes, so a request stays under the limit of 4 MB. */
 const MAX_BATCH_JSON_LENGTH = 1_000_000;
 /** Bounds the memory that song bodies take while the batch is filled. */
@@ -23,8 +22,10 @@ export type BatchRows = { [Type in RecordType]: RecordRows[Type][] };
 export interface Batch {
   cursor: string | null;
   deviceId: string | null;
+  clockOffsetMs: number;
   rows: BatchRows;
   recordCount: number;
+  maxRecordCount: number;
   jsonLength: number;
 }
 
@@ -64,7 +65,7 @@ function addRow<Type extends RecordType>(
 ): boolean {
   const jsonLength = batch.jsonLength + JSON.stringify(row).length;
   const isTooLong = batch.recordCount > 0 && jsonLength > MAX_BATCH_JSON_LENGTH;
-  if (isTooLong || batch.recordCount === MAX_BATCH_RECORD_COUNT) {
+  if (isTooLong || batch.recordCount === batch.maxRecordCount) {
     return false;
   }
   batch.rows[recordType].push(row);
@@ -85,14 +86,16 @@ async function addRows(orm: Orm, batch: Batch, recordType: RecordType): Promise<
 }
 
 /** Rejected records are left out. */
-export function readBatch(database: Database): Promise<Batch> {
+export function readBatch(database: Database, maxRecordCount: number): Promise<Batch> {
   return database.read(async (orm) => {
     const state = await selectSyncState(orm);
     const batch: Batch = {
       cursor: state?.cursor ?? null,
       deviceId: state?.deviceId ?? null,
+      clockOffsetMs: state?.clockOffsetMs ?? 0,
       rows: { favorites: [], categories: [], notes: [], songPrefs: [], history: [], userSongs: [] },
       recordCount: 0,
+      maxRecordCount,
       jsonLength: 0,
     };
     for (const recordType of await listPendingTypes(orm)) {

@@ -1,4 +1,4 @@
-/** Stores the server's answer to a batch. */
+/** Stores the server's response to a batch. */
 import type { Database, Orm } from "@/storage/database";
 import { RECORD_TABLES, syncState, type RecordType } from "@/storage/schema";
 import { updateUserSongReferences } from "@/storage/userSongReferences";
@@ -8,13 +8,14 @@ import { upsertPulledRows, type PulledRow } from "./pulledRows";
 import { markAcceptedRows, markRejectedRows, type Rejection } from "./pushedRows";
 import { listPendingTypes } from "./summary";
 
-export interface BatchOutcome {
+interface BatchOutcome {
   /** Has an entry for each record type with at least one row. */
   pulledRows: Map<RecordType, PulledRow[]>;
   rejections: Rejection[];
   cursor: string;
-  /** Null until the last page, since only then is the cursor the server's current time. */
-  clockOffsetMs: number | null;
+  isLastPage: boolean;
+  /** Valid only on the last page, since only then is the cursor the server's current time. */
+  clockOffsetMs: number;
 }
 
 /** The id matters only for pending records. Renewing it separates copies restored from a backup. */
@@ -30,9 +31,9 @@ export function storeOutcome(
   batch: Batch,
   outcome: BatchOutcome,
 ): Promise<void> {
-  const { pulledRows, rejections, cursor, clockOffsetMs } = outcome;
+  const { pulledRows, rejections, cursor, isLastPage, clockOffsetMs } = outcome;
   // An own song's favorite can be on an earlier page than the song, so this waits for the last.
-  const updatesReferences = clockOffsetMs !== null && pulledRows.size > 0;
+  const updatesReferences = isLastPage && pulledRows.size > 0;
   const referenceTypes: RecordType[] = updatesReferences ? ["favorites", "history"] : [];
   const recordTypes = [...new Set([...pulledRows.keys(), ...referenceTypes])];
 
@@ -42,7 +43,7 @@ export function storeOutcome(
     for (const [recordType, rows] of pulledRows) {
       await upsertPulledRows(orm, RECORD_TABLES[recordType], rows);
     }
-    if (clockOffsetMs === null) {
+    if (!isLastPage) {
       await orm.update(syncState).set({ cursor });
       return;
     }

@@ -84,14 +84,31 @@ test("a response that arrives after the sync was aborted is not stored", async (
   expect(await getNoteText(database, "Tide")).toBe("");
 });
 
-test("an edit after a sync is stamped by the server's clock", async () => {
+test.each([
+  ["ahead", "2025-03-01T13:00:00.000Z"],
+  ["behind", "2025-03-01T11:00:00.000Z"],
+])("an edit after a sync is stamped by a server clock that is %s", async (_skew, serverTime) => {
   const { database, server, runSync } = await createEngineFixture();
-  await runSync({ serverTime: "2025-03-01T13:00:00.000Z" });
+  await runSync({ serverTime });
   await createCategory(database, "Waltzes");
 
   await runSync();
 
-  expect(server.listPushedRecords("categories")[0].updatedAt).toBe("2025-03-01T13:00:00.000Z");
+  expect(server.listPushedRecords("categories")[0].updatedAt).toBe(serverTime);
+});
+
+test("suspending the app during a request does not backdate later edits", async () => {
+  const { database, clock, server, runSync } = await createEngineFixture();
+  server.queueAnswer(() => {
+    clock.time = Date.parse("2025-03-01T20:00:00.000Z");
+    return buildSyncResponse({ serverTime: "2025-03-01T12:00:00.050Z" });
+  });
+  await runSync();
+  await createCategory(database, "Waltzes");
+
+  await runSync();
+
+  expect(server.listPushedRecords("categories")[0].updatedAt).toBe("2025-03-01T20:00:00.000Z");
 });
 
 test("only the last page sets the last-synced time", async () => {

@@ -70,6 +70,16 @@ test("a record that is too large for any request does not block the others", asy
   expect(server.listPushedRecords("categories")).toHaveLength(1);
 });
 
+test("a batch that a proxy refuses as too large is sent in halves", async () => {
+  const { database, server, runSync } = await createEngineFixture();
+  await addFavorites(database, [buildSong("A"), buildSong("B"), buildSong("C"), buildSong("D")]);
+  server.queueAnswer(() => new Response("<h1>Request Entity Too Large</h1>", { status: 413 }));
+
+  await runSync();
+
+  expect(server.requests.map(({ body }) => body.changes.favorites.length)).toEqual([4, 2, 2]);
+});
+
 describe("a rejected note is labelled", () => {
   async function rejectNote({ database, runSync }, songRef) {
     await saveNote(database, { songRef, text: "Capo 2", previousText: "" });
