@@ -1,7 +1,7 @@
 import { compareDegrees, type Degree } from "./degrees";
 import type { Modifier } from "./suffixRules";
 
-export interface Formula {
+interface Formula {
   /** Ascending from the root. */
   degrees: Degree[];
   optionalDegrees: Degree[];

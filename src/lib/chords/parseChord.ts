@@ -20,18 +20,19 @@ const MAX_SYMBOL_LENGTH = 32;
 const MIN_TONE_COUNT = 2;
 const SYMBOL_START = /^\(?[A-H]/;
 /** Words that the grammar matches only because H is a root. */
-const EXCLUDED_WORDS = ["Ho", "Halt"];
+const EXCLUDED_WORDS = ["Ho", "Halt", "HALT"];
 
 function buildChord(symbol: string): Chord | null {
   const parts = splitSymbol(symbol);
   if (!parts || EXCLUDED_WORDS.includes(parts.root + parts.suffix)) return null;
   const root = parseNote(parts.root);
+  const bass = parseNote(parts.bass);
   const modifiers = tokenizeSuffix(parts.suffix);
-  if (!root || !modifiers) return null;
+  if (!root || !modifiers || (parts.slash && !bass)) return null;
   const { degrees, optionalDegrees } = buildFormula(modifiers);
   if (degrees.length < MIN_TONE_COUNT) return null;
   const tones = degrees.map((degree) => createTone(root, degree, optionalDegrees.includes(degree)));
-  return { symbol, root, bass: parseNote(parts.bass), tones };
+  return { symbol, root, bass, tones };
 }
 
 const getCachedChord = memoizeByText(buildChord);

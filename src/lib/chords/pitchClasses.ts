@@ -15,7 +15,7 @@ const NOTE_NAMES = {
   flat: ["C", "Db", "D", "Eb", "E", "F", "Gb", "G", "Ab", "A", "Bb", "B"],
 };
 
-const NOTE_NAME_PATTERN = /^(?:[A-Ha-h](?:[#♯]{1,2}|[b♭]{1,2})?|[CDFGcdfg]is)$/;
+const NOTE_NAME_PATTERN = /^(?:[A-Ha-h](?:[#♯＃]{1,2}|[b♭]{1,2})?|[ACDFGacdfg]is)$/;
 
 /** Reduces a MIDI note number or a signed semitone count to 0..11. */
 export function toPitchClass(semitones: number): number {
@@ -26,7 +26,10 @@ export function toPitchClass(semitones: number): number {
 export function parseNote(noteName: string): SpelledNote | null {
   if (!NOTE_NAME_PATTERN.test(noteName)) return null;
   const letter = noteName.charAt(0).toUpperCase().replace("H", "B");
-  const accidentals = noteName.slice(1).replace(/♯|is/g, "#").replace(/♭/g, "b");
+  const accidentals = noteName
+    .slice(1)
+    .replace(/[♯＃]|is/g, "#")
+    .replace(/♭/g, "b");
   const note = letter + accidentals;
   return { note, pitchClass: Note.get(note).chroma };
 }

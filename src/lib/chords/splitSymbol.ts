@@ -1,5 +1,5 @@
 /** The substrings of a chord symbol, in order. An absent part is empty. */
-export interface SymbolParts {
+interface SymbolParts {
   opening: string;
   root: string;
   suffix: string;
@@ -8,16 +8,18 @@ export interface SymbolParts {
   closing: string;
 }
 
-const ROOT = "([CDFG]is|[A-H][#♯b♭]?)";
+const ACCIDENTAL = "[#♯＃b♭]";
+const ROOT = `([ACDFG]is|[A-H]${ACCIDENTAL}?)`;
 const SUFFIX = "(.*?)";
-const SLASH_BASS = "(?:( ?[/\\\\] ?)([A-Ha-h](?:is|[#♯b♭]{0,2})))?";
+const SLASH = "( ?[/\\\\] ?)";
+const BASS = `([A-Ha-h](?:is|${ACCIDENTAL}{0,2}))`;
 const MARKS = "[*~]*";
-const BODY = ROOT + SUFFIX + SLASH_BASS;
+const BODY = `${ROOT}${SUFFIX}(?:${SLASH}${BASS})?`;
 
 const PLAIN_SYMBOL = new RegExp(`^()${BODY}(${MARKS})$`);
 const PARENTHESIZED_SYMBOL = new RegExp(`^(\\()${BODY}(${MARKS}\\)${MARKS})$`);
 
-/** Returns null if `symbol` has no root. The suffix is not validated. */
+/** Returns null if `symbol` has no root. The suffix and the bass are not validated. */
 export function splitSymbol(symbol: string): SymbolParts | null {
   const pattern = symbol.startsWith("(") ? PARENTHESIZED_SYMBOL : PLAIN_SYMBOL;
   const match = pattern.exec(symbol);

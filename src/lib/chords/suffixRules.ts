@@ -28,17 +28,17 @@ export type Modifier =
   | "#11"
   | "b13";
 
-export interface SuffixRule {
+interface SuffixRule {
   /** Sticky, so it matches only at `lastIndex`. */
   pattern: RegExp;
   modifiers: Modifier[];
 }
 
-const MAJOR = "(?:[Mm]aj|MAJ|[Mm]a|MA|M|j)";
+// Patterns match the result of normalizeSuffix: words are lowercase, and "(9)" is ",9".
+const MAJOR = "(?:major|maj|[Mm]a|MA|M|j)";
+const MINOR = "(?:minor|min|moll|[Mm]i|MI|m)";
 const DELTA = "[Δ∆△^]";
-const ADD = "(?:[Aa]dd|ADD)";
-const SUS = "(?:[Ss]us|SUS)";
-const DIM = "(?:[Dd]im|DIM|[o°˚])";
+const ADD = "(?:add,?)";
 const FLAT = "[b♭-]";
 const SHARP = "[#♯+]";
 const ALTERABLE_NUMBER = "[124569]";
@@ -54,23 +54,21 @@ function createAlterationRule(accidental: string, number: string, modifier: Modi
   return createRule(`${ADD}?(?:${prefixForm}|${postfixForm})`, modifier);
 }
 
-/** Rules for any index of a suffix. The first match wins. */
-export const GENERAL_RULES = [
+const MAJOR_SEVENTH_RULES = [
   createRule(`(?:${MAJOR}|${DELTA})9|9${MAJOR}(?!\\d)`, "maj7", "9"),
   createRule(`(?:${MAJOR}|${DELTA})11`, "maj7", "11"),
   createRule(`(?:${MAJOR}|${DELTA})13`, "maj7", "13"),
-  createRule(`${ADD}?${MAJOR}7|7${MAJOR}(?!7)|${DELTA}7?|[#♯]7`, "maj7"),
-  createRule("[Mm]aj(?:or)?|MAJ", "major"),
-  createRule("[Mm]in(?:or)?|MIN?|moll|mi?", "minor"),
-  createRule("M|dur", "major"),
-  createRule("[øØ]7?|h7", "minor", "7", "b5"),
-  createRule("dim5", "b5"),
-  createRule(DIM, "dim"),
-  createRule("alt", "alt"),
-  createRule(`${SUS}2`, "sus2"),
-  createRule(`${SUS}4?`, "sus4"),
-  createRule("(?:no|omit)3(?:rd)?", "no3"),
-  createRule("(?:no|omit)5(?:th)?", "no5"),
+  createRule(`${ADD}?${MAJOR},?7`, "maj7"),
+  createRule(`7${MAJOR}(?!7)`, "maj7"),
+  createRule(`${DELTA}7?`, "maj7"),
+  createRule("[#♯]7", "maj7"),
+  // In a minor chord "+" raises the seventh, not the fifth: Am+7 is Am(maj7).
+  createRule(`${MINOR},?(?:\\+7|7\\+(?!${ALTERABLE_NUMBER}))`, "minor", "maj7"),
+];
+
+const OMISSION_RULES = [createRule("(?:no|omit)3", "no3"), createRule("(?:no|omit)5", "no5")];
+
+const ALTERATION_RULES = [
   createAlterationRule(FLAT, "5", "b5"),
   createAlterationRule(SHARP, "5", "#5"),
   createAlterationRule(FLAT, "6", "b6"),
@@ -78,7 +76,25 @@ export const GENERAL_RULES = [
   createAlterationRule(SHARP, "9|2", "#9"),
   createAlterationRule(SHARP, "11|4", "#11"),
   createAlterationRule(FLAT, "13", "b13"),
-  createRule("[Aa]ug5?|\\+", "aug"),
+  createRule("dim5", "b5"),
+  createRule("aug9", "#9"),
+  createRule("aug11", "#11"),
+  createRule("alt", "alt"),
+];
+
+const QUALITY_RULES = [
+  createRule("major|maj|dur", "major"),
+  createRule(MINOR, "minor"),
+  createRule("M", "major"),
+  createRule("[øØ∅]7?|h(?:dim)?7", "minor", "7", "b5"),
+  createRule("diminished|dim|[o°]", "dim"),
+  createRule("augmented|aug5?|\\+", "aug"),
+  createRule("dom7|dom(?=9|11|13)", "7"),
+  createRule("sus,?2", "sus2"),
+  createRule("sus4?", "sus4"),
+];
+
+const NUMBER_RULES = [
   createRule(`${ADD}?[29]`, "add9"),
   createRule(`${ADD}4`, "add4"),
   createRule(`${ADD}?11`, "add11"),
@@ -86,17 +102,27 @@ export const GENERAL_RULES = [
   createRule("4", "4"),
   createRule("5", "5"),
   createRule(`${ADD}?6`, "6"),
-  createRule(`(?:${ADD}|dom)?7`, "7"),
+  createRule(`${ADD}?7`, "7"),
+];
+
+/** Rules for any index of a suffix. The first match wins, so "omit3" precedes "o" for diminished. */
+export const GENERAL_RULES = [
+  ...MAJOR_SEVENTH_RULES,
+  ...OMISSION_RULES,
+  ...ALTERATION_RULES,
+  ...QUALITY_RULES,
+  ...NUMBER_RULES,
 ];
 
 /**
- * Rules up to the first digit, parenthesis or slash. There "-" and "+" name the triad, and an
- * extension implies the seventh: C9 has a seventh, while C(9) and C6/9 have none.
+ * Rules up to the first digit, parenthesis or slash. There "-", "+" and "aug" name the triad, and
+ * an extension implies the seventh: C9 has a seventh, while C(9) and C6/9 have none.
  */
 export const LEADING_RULES = [
   createRule("^[-−–](?!5)", "minor"),
-  createRule("\\+(?![45])", "aug"),
+  createRule("\\+(?![45])|aug(?=9|11)", "aug"),
   createRule("dim5", "dim"),
+  createRule("6-9|9[/,]?6", "6", "add9"),
   createRule(`9(?!${FLAT}(?!\\d)|${MAJOR}$)`, "9"),
   createRule(`11(?!${SHARP}(?!\\d))`, "11"),
   createRule(`13(?!${FLAT}(?!\\d))`, "13"),

@@ -9,6 +9,8 @@ test.each([
   ["A7(9-)", 1, "A#7(9-)"],
   ["C6/9", 2, "D6/9"],
   ["Hm", 1, "Cm"],
+  ["Fis/Ais", 1, "G/B"],
+  ["D/F＃", 2, "E/G#"],
   ["H♭/f", 0, "H♭/f"],
   ["Bridge", 2, "Bridge"],
 ])("%s at offset %i is %s", (symbol, offset, expected) => {
