@@ -1,4 +1,4 @@
-"""Fixtures that sign in through HTTP and real SMTP, and that start Gunicorn."""
+"""Fixtures that sign in through HTTP and real SMTP, and that start the server's processes."""
 
 import os
 import socket
@@ -18,6 +18,7 @@ from fretleaf.accounts.rate_limits import limiter
 from fretleaf.extensions import db
 
 EMAIL = "ana@example.com"
+OPERATOR_TOKEN = "operator-token-for-tests-0123456789"
 TIMEOUT_SECONDS = 60
 
 
@@ -109,19 +110,24 @@ def execute_sql(app):
 
 
 @pytest.fixture(scope="module")
+def closed_port():
+    """A port that refuses connections, and that no other process can take meanwhile."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind((LOOPBACK_ADDRESS, 0))
+        yield bound_socket.getsockname()[1]
+
+
+@pytest.fixture(scope="module")
 def start_gunicorn(config, migrated_app):
-    """Start Gunicorn on the test database, and return its URL."""
+    """Start Gunicorn with gunicorn.conf.py on the test database, and return its URL."""
     with ExitStack() as stack:
 
         def start_server(worker_count=1, **settings):
             listener = stack.enter_context(socket.create_server((LOOPBACK_ADDRESS, 0)))
-            command = [
-                *(sys.executable, "-m", "gunicorn", "--worker-class=gevent"),
-                *(f"--workers={worker_count}", f"--bind=fd://{listener.fileno()}"),
-                *("--graceful-timeout=1", "--no-control-socket", "fretleaf.app:create_app()"),
-            ]
+            options = [f"--workers={worker_count}", f"--bind=fd://{listener.fileno()}"]
+            command = [sys.executable, "-m", "gunicorn", "--graceful-timeout=1", *options]
             environment = build_environment(config) | settings
-            process = subprocess.Popen(command, env=environment, pass_fds=[listener.fileno()])  # noqa: S603
+            process = subprocess.Popen(command, env=environment, pass_fds=[listener.fileno()])
             stack.enter_context(process)
             stack.callback(process.terminate)
             url = f"http://{LOOPBACK_ADDRESS}:{listener.getsockname()[1]}"

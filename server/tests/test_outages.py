@@ -1,4 +1,3 @@
-import socket
 from contextlib import contextmanager
 
 import pytest
@@ -9,9 +8,7 @@ from sqlalchemy import make_url, text
 from dev.databases import connect_to_server
 from fretleaf.app import create_app
 from fretleaf.extensions import db
-from tests.fixtures import TIMEOUT_SECONDS
-
-OPERATOR_TOKEN = "operator-token-for-tests-0123456789"
+from tests.fixtures import OPERATOR_TOKEN, TIMEOUT_SECONDS, build_authorization
 
 
 @contextmanager
@@ -32,14 +29,12 @@ def refuse_connections(database_url):
 
 
 @pytest.fixture(scope="module")
-def url_without_redis(start_gunicorn, tmp_path_factory):
-    with socket.socket() as closed_socket:
-        closed_socket.bind(("127.0.0.1", 0))
-        yield start_gunicorn(
-            REDIS_URL=f"redis://127.0.0.1:{closed_socket.getsockname()[1]}",
-            OPERATOR_TOKEN=OPERATOR_TOKEN,
-            UPLOAD_DIRECTORY=str(tmp_path_factory.mktemp("uploads")),
-        )
+def url_without_redis(start_gunicorn, closed_port, tmp_path_factory):
+    return start_gunicorn(
+        REDIS_URL=f"redis://127.0.0.1:{closed_port}",
+        OPERATOR_TOKEN=OPERATOR_TOKEN,
+        UPLOAD_DIRECTORY=str(tmp_path_factory.mktemp("uploads")),
+    )
 
 
 @pytest.mark.parametrize("path", ["/health", "/songs?q=ferry", "/songs/s0"])
@@ -81,7 +76,7 @@ def test_upload_answers_503_without_redis(app, url_without_redis):
     response = requests.post(
         f"{url_without_redis}/catalog/uploads",
         files={"file": ("ferry.cho", "[C]row")},
-        headers={"Authorization": f"Bearer {OPERATOR_TOKEN}"},
+        headers=build_authorization(OPERATOR_TOKEN),
         timeout=TIMEOUT_SECONDS,
     )
 

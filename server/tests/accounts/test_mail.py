@@ -34,7 +34,7 @@ class BusyInbox(Inbox):
 @pytest.fixture(scope="module")
 def certificate_path(tmp_path_factory):
     directory = tmp_path_factory.mktemp("certificate")
-    subprocess.run(CERTIFICATE_COMMAND, cwd=directory, check=True, capture_output=True)  # noqa: S603
+    subprocess.run(CERTIFICATE_COMMAND, cwd=directory, check=True, capture_output=True)
     return directory / "certificate.pem"
 
 
@@ -113,7 +113,7 @@ def test_worker_logs_no_code_while_it_retries(app, client, start_smtp_server, mo
     monkeypatch.setitem(app.extensions["celery"].conf, "task_always_eager", False)
     client.post("/auth/request", json={"email": EMAIL})
 
-    with subprocess.Popen(WORKER_COMMAND, env=build_environment(app.config)) as worker:  # noqa: S603
+    with subprocess.Popen(WORKER_COMMAND, env=build_environment(app.config)) as worker:
         inbox.has_message.wait(TIMEOUT_SECONDS)
         worker.terminate()
 

@@ -1,25 +1,8 @@
-import socket
-
 import pytest
 import requests
 
 from tests.fixtures import EMAIL, TIMEOUT_SECONDS, build_authorization
-
-CATEGORY = {
-    "id": "00000000-0000-4000-8000-000000000001",
-    "updatedAt": "2025-01-01T00:00:00.000Z",
-    "deleted": False,
-    "name": "Waltzes",
-    "sortIndex": 0,
-}
-
-
-@pytest.fixture(scope="module")
-def closed_port():
-    """A port that refuses connections, and that no other process can take meanwhile."""
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        yield bound_socket.getsockname()[1]
+from tests.sync.records import build_category
 
 
 @pytest.fixture(scope="module")
@@ -61,6 +44,6 @@ def test_rate_limit_holds_without_redis(app, url_without_redis):
 
 def test_sync_works_without_redis(url_without_redis, sign_in):
     sign_in()
-    body = {"changes": {"categories": [CATEGORY]}}
+    body = {"changes": {"categories": [build_category()]}}
 
     assert post_json(f"{url_without_redis}/sync", body, sign_in()["token"]).status_code == 200

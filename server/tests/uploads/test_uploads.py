@@ -6,10 +6,10 @@ from celery.contrib.testing.worker import start_worker
 from celery.signals import task_postrun
 from redis import Redis
 
-OPERATOR_TOKEN = "operator-token-for-tests-0123456789"
+from tests.fixtures import OPERATOR_TOKEN, TIMEOUT_SECONDS
+
 SONG_LINES = b'{"title": "Ferry", "body": "[C]row"}\n{"title": "No Body"}\n'
 UNKNOWN_UPLOAD_PATH = "/catalog/uploads/00000000-0000-4000-8000-000000000001"
-JOB_TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
@@ -49,7 +49,7 @@ def complete_upload(app, post_file):
     def upload_and_wait(*arguments):
         upload_id = post_file(*arguments).json["id"]
         with start_worker(app.extensions["celery"], perform_ping_check=False, queues=["catalog"]):
-            finished_jobs.get(timeout=JOB_TIMEOUT_SECONDS)
+            finished_jobs.get(timeout=TIMEOUT_SECONDS)
         return f"/catalog/uploads/{upload_id}"
 
     task_postrun.connect(record_job)
