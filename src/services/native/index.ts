@@ -8,6 +8,7 @@ import { createConnectivity } from "./connectivity";
 import { filePicker } from "./filePicker";
 import { microphone } from "./microphone";
 import { printer } from "./printer";
+import { sendRequest } from "./sendRequest";
 import { shareSheet } from "./shareSheet";
 import { openSqlConnection } from "./sqlConnection";
 import { tokenStore } from "./tokenStore";
@@ -16,7 +17,7 @@ import { VideoView } from "./VideoView";
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
-    sendRequest: (request) => fetch(request),
+    sendRequest,
     openSqlConnection,
     getTime: Date.now,
     generateUuid: randomUUID,
