@@ -10,7 +10,7 @@ export function createWavPlayer(): AudioPlayer {
 
   return {
     async playWav(wavBytes) {
-      // The microphone stream leaves iOS in a record-only audio category.
+      // Set on each call, because the microphone stream changes the audio mode on iOS.
       await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
       player ??= createAudioPlayer(null, { keepAudioSessionActive: true });
       player.pause();

@@ -2,13 +2,24 @@ import {
   AudioModule,
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
+  setAudioModeAsync,
 } from "expo-audio";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import type { Microphone } from "@/services/types";
 
 /** 44.1 kHz is the one rate that every Android device must support. */
 const STREAM_OPTIONS = { sampleRate: 44_100, channels: 1, encoding: "float32" };
+
+/**
+ * On iOS the stream leaves the audio session in measurement mode, which lowers playback volume.
+ * expo-audio restores the default mode only with a category that has no options, such as this one.
+ */
+function resetAudioSession(): void {
+  if (Platform.OS === "ios") {
+    void setAudioModeAsync({ playsInSilentMode: false });
+  }
+}
 
 /** Uses expo-audio's stream because its recorder always writes a file. */
 export const microphone: Microphone = {
@@ -30,6 +41,7 @@ export const microphone: Microphone = {
       subscription.remove();
       stream.stop();
       stream.release();
+      resetAudioSession();
     }
 
     try {
