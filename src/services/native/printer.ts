@@ -3,12 +3,16 @@ import { printAsync } from "expo-print";
 import { PAGE_MARGIN_PT } from "@/lib/print";
 import type { Printer } from "@/services/types";
 
-/** Only iOS reads these; Android takes the HTML's `@page` margins. */
-const PAGE_MARGINS = {
-  top: PAGE_MARGIN_PT,
-  right: PAGE_MARGIN_PT,
-  bottom: PAGE_MARGIN_PT,
-  left: PAGE_MARGIN_PT,
+const LAYOUT_OPTIONS = {
+  // Only iOS reads these; Android takes the HTML's `@page` margins.
+  margins: {
+    top: PAGE_MARGIN_PT,
+    right: PAGE_MARGIN_PT,
+    bottom: PAGE_MARGIN_PT,
+    left: PAGE_MARGIN_PT,
+  },
+  // In percent. Android's default is the system text size, at which a line can exceed the page.
+  textZoom: 100,
 };
 
 /** iOS rejects with this code when the user closes the dialog without printing. */
@@ -21,7 +25,7 @@ function isCancellation(error: unknown): boolean {
 export const printer: Printer = {
   async printHtml(html) {
     try {
-      await printAsync({ html, margins: PAGE_MARGINS });
+      await printAsync({ html, ...LAYOUT_OPTIONS });
     } catch (error) {
       if (!isCancellation(error)) {
         throw error;
