@@ -63,9 +63,14 @@ function selectNeighbors(
 
 /** Halfway between the rows, and always above `previous`. A missing row is an end of the list. */
 function chooseSortIndex(previous: OrderedRow | undefined, next: OrderedRow | undefined): number {
-  const lowerBound = previous?.sortIndex ?? (next?.sortIndex ?? 0) - 2 * SORT_INDEX_GAP;
-  const upperBound = next?.sortIndex ?? lowerBound + 2 * SORT_INDEX_GAP;
-  return Math.max(lowerBound + 1, Math.floor((lowerBound + upperBound) / 2));
+  if (!next) {
+    return (previous?.sortIndex ?? 0) + SORT_INDEX_GAP;
+  }
+  if (!previous) {
+    return next.sortIndex - SORT_INDEX_GAP;
+  }
+  const midpoint = Math.floor((previous.sortIndex + next.sortIndex) / 2);
+  return Math.max(midpoint, previous.sortIndex + 1);
 }
 
 async function writeSortIndex(edit: Edit, table: OrderedTable, row: OrderedRow): Promise<void> {

@@ -5,7 +5,8 @@ import { USER_SONG_REF_PREFIX } from "@/lib/songs";
 import { deleteRecords, matchLiveRecords, type Edit } from "./records";
 import { favorites, history, userSongs } from "./schema";
 
-const userSongRef = sql<string>`${USER_SONG_REF_PREFIX} || ${userSongs.id}`;
+/** The `songRef` of a row of `userSongs`. */
+export const userSongRef = sql<string>`${USER_SONG_REF_PREFIX} || ${userSongs.id}`;
 const userSongArtist = sql<string>`coalesce(${userSongs.artist}, '')`;
 
 /** The comparison of ids lets SQLite use the primary key instead of scanning the songs. */

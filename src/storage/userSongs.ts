@@ -3,6 +3,7 @@ import { eq } from "drizzle-orm";
 import { buildSearchKeys, buildUserSongRef, type Song, type SongSummary } from "@/lib/songs";
 import { normalizeSongFields, type UserSongFields } from "@/lib/songs/validation";
 
+import { splitIntoChunks } from "./bulkInsert";
 import type { Database } from "./database";
 import { deleteRecords, editRecords, matchLiveRecords, stampInsert, stampUpdate } from "./records";
 import { notes, songDrafts, songPrefs, userSongs, type RecordType } from "./schema";
@@ -11,8 +12,6 @@ import { matchFilterText } from "./textFilter";
 import { updateUserSongReferences } from "./userSongReferences";
 
 const SONG_AND_REFERENCE_TYPES: RecordType[] = ["userSongs", "favorites", "history"];
-/** Stays far below the number of parameters that SQLite allows in a statement. */
-const ROW_COUNT_PER_INSERT = 50;
 
 type UserSongRow = typeof userSongs.$inferSelect;
 
@@ -84,8 +83,8 @@ export function createUserSongs(database: Database, songs: UserSongFields[]): Pr
       id: database.generateUuid(),
       createdAt: edit.time,
     }));
-    for (let index = 0; index < rows.length; index += ROW_COUNT_PER_INSERT) {
-      await edit.orm.insert(userSongs).values(rows.slice(index, index + ROW_COUNT_PER_INSERT));
+    for (const chunk of splitIntoChunks(rows)) {
+      await edit.orm.insert(userSongs).values(chunk);
     }
     return rows.map((row) => row.id);
   });

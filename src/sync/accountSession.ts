@@ -10,7 +10,7 @@ import {
 import type { ApiClient } from "@/api/client";
 import { connectSyncSocket } from "@/api/syncSocket";
 import type { Services } from "@/services/types";
-import { clearRejections } from "@/storage/sync/pushedRows";
+import { clearRejections } from "@/storage/sync/rejectedRecords";
 
 import { DeviceAccount, type AccountServices, type AccountState } from "./deviceAccount";
 import { AccountError, isTokenRefused, throwAccountError } from "./errors";

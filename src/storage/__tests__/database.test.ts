@@ -79,7 +79,7 @@ describe("transactions", () => {
     expect(await listCategories(database)).toMatchObject([{ name: "Gig" }, { name: "Choir" }]);
   });
 
-  test("subscribers learn which record types changed", async () => {
+  test("subscribers receive the changed record types", async () => {
     const { database } = await openTestDatabase();
     const listener = jest.fn();
     database.subscribe(listener);

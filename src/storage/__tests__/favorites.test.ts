@@ -171,6 +171,15 @@ describe("moving", () => {
     expect(await listTitles()).toEqual([first, fourth, second, third]);
   });
 
+  test("next to a favorite that was removed meanwhile keeps the order", async () => {
+    await addTitles("A", "B", "C");
+    await removeFavorite(database, "A");
+
+    await moveTitle("C", "before", "A");
+
+    expect(await listTitles()).toEqual(["B", "C"]);
+  });
+
   test("inside a category leaves the other songs' order alone", async () => {
     const categoryId = await createCategory(database, "Gig");
     await addTitles("Gig 1", "X", "Gig 2", "Y");

@@ -1,6 +1,5 @@
-import { getTableColumns, sql } from "drizzle-orm";
-
 import type { Song } from "@/lib/songs";
+import { buildReplacementColumns, splitIntoChunks } from "@/storage/bulkInsert";
 import type { Database } from "@/storage/database";
 import { getNextSortIndex, moveRecord, SORT_INDEX_GAP, type Move } from "@/storage/ordering";
 import {
@@ -16,17 +15,6 @@ import { favorites } from "@/storage/schema";
 import { buildCachedColumns, matchFavorite, selectFavorite, type Favorite } from "./cache";
 import { selectSavedSongRefs } from "./list";
 
-/** Keeps a statement under SQLite's limit of 32,766 parameters. */
-const MAX_ROWS_PER_INSERT = 500;
-
-/** In an upsert, takes every column from the row that was to be inserted. */
-const INSERTED_COLUMNS = Object.fromEntries(
-  Object.entries(getTableColumns(favorites)).map(([name, column]) => [
-    name,
-    sql`excluded.${sql.identifier(column.name)}`,
-  ]),
-);
-
 async function upsertFavorites(edit: Edit, newFavorites: Favorite[]): Promise<void> {
   const rows = newFavorites.map(({ song, ...columns }) => ({
     ...columns,
@@ -35,13 +23,13 @@ async function upsertFavorites(edit: Edit, newFavorites: Favorite[]): Promise<vo
     id: deriveRecordId("favorites", song.songRef),
     songRef: song.songRef,
   }));
-  for (let start = 0; start < rows.length; start += MAX_ROWS_PER_INSERT) {
+  for (const chunk of splitIntoChunks(rows)) {
     await edit.orm
       .insert(favorites)
-      .values(rows.slice(start, start + MAX_ROWS_PER_INSERT))
+      .values(chunk)
       .onConflictDoUpdate({
         target: favorites.id,
-        set: { ...INSERTED_COLUMNS, ...stampUpdate(edit, favorites) },
+        set: { ...buildReplacementColumns(favorites), ...stampUpdate(edit, favorites) },
       });
   }
 }

@@ -1,5 +1,6 @@
 import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 
+import { buildReplacementColumns } from "@/storage/bulkInsert";
 import type { Orm } from "@/storage/database";
 import type { NewRecordRows, RecordTable, RecordType } from "@/storage/schema";
 
@@ -17,15 +18,6 @@ function selectJsonRows(table: RecordTable, rows: PulledRow[]): SQL {
   return sql`select ${sql.join(values, sql`, `)} from json_each(${JSON.stringify(rows)}) where true`;
 }
 
-function buildReplacementColumns(table: RecordTable): Record<string, SQL> {
-  const columns = Object.entries(getTableColumns(table)).filter(
-    ([name]) => !PRESERVED_COLUMN_NAMES.includes(name),
-  );
-  return Object.fromEntries(
-    columns.map(([name, column]) => [name, sql`excluded.${sql.identifier(column.name)}`]),
-  );
-}
-
 /** A pending row is not replaced. If it loses once it is pushed, the response has the winner. */
 export async function upsertPulledRows(
   orm: Orm,
@@ -37,7 +29,7 @@ export async function upsertPulledRows(
     .select(selectJsonRows(table, rows))
     .onConflictDoUpdate({
       target: table.id,
-      set: buildReplacementColumns(table),
+      set: buildReplacementColumns(table, PRESERVED_COLUMN_NAMES),
       setWhere: eq(table.isPending, false),
     });
 }

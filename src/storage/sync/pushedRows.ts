@@ -1,5 +1,5 @@
 /** Records what the server did with the rows of a batch. A row edited since then stays pending. */
-import { and, eq, isNotNull, isNull, sql, type SQL } from "drizzle-orm";
+import { and, isNull, sql, type SQL } from "drizzle-orm";
 
 import type { Database, Orm } from "@/storage/database";
 import { RECORD_TABLES, RECORD_TYPES, type RecordTable, type RecordType } from "@/storage/schema";
@@ -53,17 +53,4 @@ export function rejectBatch(database: Database, batch: Batch, reason: string): P
     batch.rows[recordType].map((_row, index) => ({ recordType, index, reason })),
   );
   return database.write(SYNC_STATE_CHANGE, (orm) => markRejectedRows(orm, batch, rejections));
-}
-
-/** Makes the next sync send the rejected records again. */
-export function clearRejections(database: Database): Promise<void> {
-  return database.write(SYNC_STATE_CHANGE, async (orm) => {
-    for (const table of Object.values(RECORD_TABLES)) {
-      await orm.update(table).set({ rejectionReason: null }).where(matchRejectedRows(table));
-    }
-  });
-}
-
-export function matchRejectedRows(table: RecordTable): SQL | undefined {
-  return and(eq(table.isPending, true), isNotNull(table.rejectionReason));
 }

@@ -1,7 +1,6 @@
-import { eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
-import { USER_SONG_REF_PREFIX } from "@/lib/songs";
 import type { Database, Orm } from "@/storage/database";
 import {
   categories,
@@ -12,10 +11,12 @@ import {
   RECORD_TYPES,
   songPrefs,
   userSongs,
+  type RecordTable,
   type RecordType,
 } from "@/storage/schema";
+import { userSongRef } from "@/storage/userSongReferences";
 
-import { matchRejectedRows } from "./pushedRows";
+import { SYNC_STATE_CHANGE } from "./state";
 
 const NOTE_EXCERPT_LENGTH = 40;
 
@@ -28,13 +29,16 @@ export interface RejectedRecord {
   reason: string;
 }
 
+function matchRejectedRows(table: RecordTable): SQL | undefined {
+  return and(eq(table.isPending, true), isNotNull(table.rejectionReason));
+}
+
 /** The title under which this device knows the song, or NULL. */
 function selectSongTitle(orm: Orm, songRef: SQLiteColumn): SQL {
-  const ownSongRef = sql`${USER_SONG_REF_PREFIX} || ${userSongs.id}`;
   const ownTitle = orm
     .select({ title: userSongs.title })
     .from(userSongs)
-    .where(eq(ownSongRef, songRef));
+    .where(eq(userSongRef, songRef));
   const savedTitle = orm
     .select({ title: favorites.cachedTitle })
     .from(favorites)
@@ -76,5 +80,14 @@ export function listRejectedRecords(database: Database): Promise<RejectedRecord[
       records.push(...rows.map((row) => ({ recordType, ...row })));
     }
     return records;
+  });
+}
+
+/** Makes the next sync send the rejected records again. */
+export function clearRejections(database: Database): Promise<void> {
+  return database.write(SYNC_STATE_CHANGE, async (orm) => {
+    for (const table of Object.values(RECORD_TABLES)) {
+      await orm.update(table).set({ rejectionReason: null }).where(matchRejectedRows(table));
+    }
   });
 }
