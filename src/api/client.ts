@@ -32,7 +32,7 @@ async function callWithTimeout<Body>(
   try {
     return await call(controller.signal);
   } catch (cause) {
-    throw new NetworkError(`The API gave no readable answer within ${timeoutMs} ms`, { cause });
+    throw new NetworkError(`The API sent no readable response within ${timeoutMs} ms`, { cause });
   } finally {
     clearTimeout(timer);
   }
@@ -50,11 +50,11 @@ export async function callApi<Body>(
   return data;
 }
 
-/** As `callApi`, for an endpoint that always answers with a body. */
+/** As `callApi`, for an endpoint whose response always has a body. */
 export async function fetchBody<Body>(call: ApiCall<Body>, timeoutMs?: number): Promise<Body> {
   const body = await callApi(call, timeoutMs);
   if (body === undefined) {
-    throw new NetworkError("The API answered without a body");
+    throw new NetworkError("The API response has no body");
   }
   return body;
 }

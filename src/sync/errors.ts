@@ -5,7 +5,7 @@ const CONTENT_TOO_LARGE_STATUS = 413;
 const INVALID_INPUT_STATUS = 422;
 const TOO_MANY_REQUESTS_STATUS = 429;
 
-export type AccountFailure =
+type AccountFailure =
   | "invalidInput"
   | "codeNotValid"
   | "tooManyAttempts"

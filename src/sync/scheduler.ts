@@ -13,7 +13,7 @@ interface SchedulerOptions {
   progressStore: StoreApi<SyncProgress>;
 }
 
-export interface SyncScheduler {
+interface SyncScheduler {
   /** Resolves, and never rejects, once a run that started after the call has ended. */
   requestSync(): Promise<void>;
   stop(): void;

@@ -12,7 +12,7 @@ function waitForAbort(request) {
 
 afterEach(() => jest.useRealTimers());
 
-test("a request without an answer times out after 10 seconds", async () => {
+test("a request without a response times out after 10 seconds", async () => {
   jest.useFakeTimers();
   const onError = jest.fn();
   searchCatalog(createClient(waitForAbort), "tide", 1).catch(onError);

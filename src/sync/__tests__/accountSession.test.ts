@@ -26,9 +26,9 @@ test.each([
   ["unreachable", () => buildErrorResponse(503, "service_unavailable")],
   ["unreachable", () => new Response("<html>Log in to this Wi-Fi</html>")],
   ["unreachable", failRequest],
-])("a verification that fails with %s leaves a guest (case %#)", async (failure, answer) => {
+])("a verification that fails with %s leaves a guest (case %#)", async (failure, handler) => {
   const app = await createSessionFixture();
-  app.server.queueAnswer(answer);
+  app.server.queueHandler(handler);
 
   await expect(app.session.verifyCode("ana@example.com", VALID_CODE)).rejects.toMatchObject({
     failure,
@@ -40,9 +40,9 @@ test.each([
 test.each([
   ["invalidInput", () => buildErrorResponse(422, "unprocessable_entity")],
   ["unreachable", failRequest],
-])("a code request can fail with %s", async (failure, answer) => {
+])("a code request can fail with %s", async (failure, handler) => {
   const app = await createSessionFixture();
-  app.server.queueAnswer(answer);
+  app.server.queueHandler(handler);
 
   await expect(app.session.requestCode("ana")).rejects.toMatchObject({ failure });
 });
@@ -50,7 +50,7 @@ test.each([
 test("every call has the bearer token until sign-out", async () => {
   const app = await createSessionFixture();
   await app.signIn();
-  app.server.forgetRequests();
+  app.server.clearRequests();
 
   await app.session.requestSync();
   await app.api.GET("/health");
@@ -87,7 +87,7 @@ test("an unreadable token store asks for a new sign-in", async () => {
 test("sign-out works offline", async () => {
   const app = await createSessionFixture();
   await app.signIn();
-  app.server.queueAnswer(failRequest);
+  app.server.queueHandler(failRequest);
 
   await app.session.signOut();
 
@@ -95,10 +95,10 @@ test("sign-out works offline", async () => {
   expect(await app.services.tokenStore.readToken()).toBeNull();
 });
 
-test("a 401 signs out, and that state outlasts a restart", async () => {
+test("a 401 signs out, and that state persists across a restart", async () => {
   const app = await createSessionFixture();
   await app.signIn();
-  app.server.queueAnswer(() => buildErrorResponse(401, "token_not_valid"));
+  app.server.queueHandler(() => buildErrorResponse(401, "token_not_valid"));
 
   await Promise.all([
     waitForStatus(app.session.accountStore, "expired"),
@@ -114,7 +114,7 @@ test("a failure to store the sign-out after a 401 is reported as a failed sync",
   const app = await createSessionFixture();
   await app.signIn();
   app.services.keyValueStore.setItem = () => Promise.reject(new Error("Disk full"));
-  app.server.queueAnswer(() => buildErrorResponse(401, "token_not_valid"));
+  app.server.queueHandler(() => buildErrorResponse(401, "token_not_valid"));
   const errors = [];
   app.session.progressStore.subscribe(({ error }) => errors.push(error));
 
@@ -127,7 +127,7 @@ test("a failure to store the sign-out after a 401 is reported as a failed sync",
 test("a 503 does not sign out", async () => {
   const app = await createSessionFixture();
   await app.signIn();
-  app.server.queueAnswer(() => buildErrorResponse(503, "service_unavailable"));
+  app.server.queueHandler(() => buildErrorResponse(503, "service_unavailable"));
 
   await app.session.requestSync();
   await app.restart();
@@ -149,10 +149,10 @@ test("deleting the account leaves a guest without a token", async () => {
 test.each([
   ["unreachable", "signedIn", failRequest],
   ["signedOut", "expired", () => buildErrorResponse(401, "token_not_valid")],
-])("a deletion that fails with %s leaves the status %s", async (failure, status, answer) => {
+])("a deletion that fails with %s leaves the status %s", async (failure, status, handler) => {
   const app = await createSessionFixture();
   await app.signIn();
-  app.server.queueAnswer(answer);
+  app.server.queueHandler(handler);
 
   await expect(app.session.deleteAccount()).rejects.toMatchObject({ failure });
 

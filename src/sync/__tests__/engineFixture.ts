@@ -40,7 +40,7 @@ export async function createEngineFixture() {
     countPending: async () => (await getSyncSummary(database)).pendingCount,
     /** Syncs, with one response for each of `pages`. */
     runSync(...pages) {
-      pages.forEach((page) => server.queueAnswer(() => buildSyncResponse(page)));
+      pages.forEach((page) => server.queueHandler(() => buildSyncResponse(page)));
       return syncDatabase(target);
     },
   };

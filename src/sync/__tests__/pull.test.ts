@@ -74,7 +74,7 @@ test("a page that cannot be stored leaves the rows and the cursor as they were",
 
 test("a response that arrives after the sync was aborted is not stored", async () => {
   const { database, server, controller, runSync } = await createEngineFixture();
-  server.queueAnswer(() => {
+  server.queueHandler(() => {
     controller.abort();
     return buildSyncResponse({ changes: { notes: [buildRemoteNote("Loud")] } });
   });
@@ -99,7 +99,7 @@ test.each([
 
 test("suspending the app during a request does not backdate later edits", async () => {
   const { database, clock, server, runSync } = await createEngineFixture();
-  server.queueAnswer(() => {
+  server.queueHandler(() => {
     clock.time = Date.parse("2025-03-01T20:00:00.000Z");
     return buildSyncResponse({ serverTime: "2025-03-01T12:00:00.050Z" });
   });
@@ -111,16 +111,22 @@ test("suspending the app during a request does not backdate later edits", async 
   expect(server.listPushedRecords("categories")[0].updatedAt).toBe("2025-03-01T20:00:00.000Z");
 });
 
-test("only the last page sets the last-synced time", async () => {
-  const { database, server, runSync } = await createEngineFixture();
-  server.queueAnswer(() => buildSyncResponse({ hasMore: true }));
-  server.queueAnswer(failRequest);
-
-  await expect(runSync()).rejects.toThrow(NetworkError);
-  expect((await getSyncSummary(database)).lastSyncedAt).toBeNull();
+test("the last page sets the last-synced time", async () => {
+  const { database, runSync } = await createEngineFixture();
 
   await runSync();
+
   expect((await getSyncSummary(database)).lastSyncedAt).toBe(START_TIME);
+});
+
+test("an earlier page does not set the last-synced time", async () => {
+  const { database, server, runSync } = await createEngineFixture();
+  server.queueHandler(() => buildSyncResponse({ hasMore: true }));
+  server.queueHandler(failRequest);
+
+  await expect(runSync()).rejects.toThrow(NetworkError);
+
+  expect((await getSyncSummary(database)).lastSyncedAt).toBeNull();
 });
 
 test("a tombstone erases the record's payload", async () => {
@@ -216,7 +222,7 @@ test("a full history is trimmed by viewedAt and then id, with a tombstone", asyn
   ]);
 });
 
-test("listeners hear which record types a pull changed", async () => {
+test("subscribers receive the record types that a pull changed", async () => {
   const { database, runSync } = await createEngineFixture();
   const changes = [];
   database.subscribe((change) => changes.push(change));

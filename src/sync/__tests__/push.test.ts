@@ -6,7 +6,7 @@ import { addFavorites, moveFavorite, refreshFavorite } from "@/storage/favorites
 import { getNoteText, saveNote } from "@/storage/notes";
 import { deriveRecordId } from "@/storage/records";
 import { updateSongPrefs } from "@/storage/songPrefs";
-import { createUserSongs } from "@/storage/userSongs";
+import { createUserSongs, saveUserSong } from "@/storage/userSongs";
 
 import { buildRemoteNote, createEngineFixture, REMOTE_TIME } from "./engineFixture";
 import { buildSyncResponse, failRequest } from "./scriptedServer";
@@ -27,7 +27,7 @@ test("an acknowledged record is no longer pending", async () => {
 test("a record stays pending when the request fails", async () => {
   const { database, server, runSync, countPending } = await createEngineFixture();
   await createCategory(database, "Waltzes");
-  server.queueAnswer(failRequest);
+  server.queueHandler(failRequest);
 
   await expect(runSync()).rejects.toThrow(NetworkError);
 
@@ -82,11 +82,11 @@ test.each(["歌", "\u0001"])(
 test("a record edited during a sync is not overwritten, and stays pending", async () => {
   const { database, server, runSync, countPending } = await createEngineFixture();
   await saveNote(database, { songRef: "Tide", text: "Slow", previousText: "" });
-  server.queueAnswer(async () => {
+  server.queueHandler(async () => {
     await saveNote(database, { songRef: "Tide", text: "Slower", previousText: "Slow" });
     return buildSyncResponse({ changes: { notes: [buildRemoteNote("Louder")] } });
   });
-  server.queueAnswer(failRequest);
+  server.queueHandler(failRequest);
 
   await expect(runSync()).rejects.toThrow(NetworkError);
 
@@ -120,6 +120,49 @@ test("an edit is based on the version that was pulled", async () => {
   expect(server.listPushedRecords("notes")[0].baseUpdatedAt).toBe(REMOTE_TIME);
 });
 
+test("a note saved over a pulled text that its editor never showed has no base", async () => {
+  const { database, server, runSync } = await createEngineFixture();
+  await runSync({ changes: { notes: [buildRemoteNote("Loud")] } });
+  await saveNote(database, { songRef: "Tide", text: "Slow", previousText: "" });
+
+  await runSync();
+
+  expect(server.listPushedRecords("notes")[0].baseUpdatedAt).toBeNull();
+});
+
+test.each([
+  ["the pulled version", REMOTE_TIME, Date.parse(REMOTE_TIME)],
+  ["an earlier version", null, Date.parse("2025-01-01T00:00:00Z")],
+])(
+  "a song whose editor showed %s has the base %s",
+  async (_version, expectedBase, songUpdatedAt) => {
+    const { database, server, runSync } = await createEngineFixture();
+    const [fields] = buildSongFields(1, "[G]");
+    const song = {
+      ...fields,
+      id: "u1",
+      deleted: false,
+      createdAt: REMOTE_TIME,
+      updatedAt: REMOTE_TIME,
+    };
+    await runSync({ changes: { userSongs: [song] } });
+    await saveUserSong(database, { id: "u1", fields, songUpdatedAt });
+
+    await runSync();
+
+    expect(server.listPushedRecords("userSongs")[0].baseUpdatedAt).toBe(expectedBase);
+  },
+);
+
+test("a pushed record that loses is replaced by the winner", async () => {
+  const { database, runSync } = await createEngineFixture();
+  await saveNote(database, { songRef: "Tide", text: "Slow", previousText: "" });
+
+  await runSync({ changes: { notes: [buildRemoteNote("Loud")] } });
+
+  expect(await getNoteText(database, "Tide")).toBe("Loud");
+});
+
 test("a merged note over the limit is pushed whole, and never as a new note", async () => {
   const { database, server, runSync } = await createEngineFixture();
   await runSync({ changes: { notes: [buildRemoteNote("Pulled while the editor was open")] } });
@@ -138,7 +181,7 @@ test("a merged note over the limit is pushed whole, and never as a new note", as
 test("the device id lasts until no record is pending", async () => {
   const { database, server, runSync } = await createEngineFixture();
   await createCategory(database, "Waltzes");
-  server.queueAnswer(failRequest);
+  server.queueHandler(failRequest);
 
   await expect(runSync()).rejects.toThrow(NetworkError);
   await runSync();
@@ -153,7 +196,7 @@ test("a drag pushes one favorite", async () => {
   const { database, server, runSync } = await createEngineFixture();
   await addFavorites(database, [buildSong("Tide"), buildSong("Ember"), buildSong("Harbor")]);
   await runSync();
-  server.forgetRequests();
+  server.clearRequests();
   const [id, targetId] = ["Harbor", "Tide"].map((songRef) => deriveRecordId("favorites", songRef));
   await moveFavorite(database, { id, side: "after", targetId });
 

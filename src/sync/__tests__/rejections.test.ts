@@ -46,7 +46,7 @@ test("a rejected record is sent again only after an edit", async () => {
 test("a rejection does not apply to an edit made during the request", async () => {
   const { database, server, runSync, countPending } = await createEngineFixture();
   const id = await createCategory(database, "Waltzes");
-  server.queueAnswer(async () => {
+  server.queueHandler(async () => {
     await renameCategory(database, id, "Reels");
     return buildSyncResponse(buildRejectingPage("categories"));
   });
@@ -62,7 +62,7 @@ test("a record that is too large for any request does not block the others", asy
     { title: "Epic", artist: "", key: "", body: "a".repeat(4_200_000) },
   ]);
   await createCategory(database, "Waltzes");
-  server.queueAnswer(() => buildErrorResponse(413, "request_entity_too_large"));
+  server.queueHandler(() => buildErrorResponse(413, "request_entity_too_large"));
 
   await runSync();
 
@@ -73,7 +73,7 @@ test("a record that is too large for any request does not block the others", asy
 test("a batch that a proxy refuses as too large is sent in halves", async () => {
   const { database, server, runSync } = await createEngineFixture();
   await addFavorites(database, [buildSong("A"), buildSong("B"), buildSong("C"), buildSong("D")]);
-  server.queueAnswer(() => new Response("<h1>Request Entity Too Large</h1>", { status: 413 }));
+  server.queueHandler(() => new Response("<h1>Request Entity Too Large</h1>", { status: 413 }));
 
   await runSync();
 

@@ -25,8 +25,8 @@ export function failRequest() {
   throw new TypeError("Network request failed");
 }
 
-/** The user id is the email's local part, unless a test scripts another answer. */
-function answerByDefault({ path, body }) {
+/** The user id is the email's local part, unless a test scripts another response. */
+function buildDefaultResponse({ path, body }) {
   if (path === "/sync") {
     return buildSyncResponse();
   }
@@ -39,18 +39,18 @@ function answerByDefault({ path, body }) {
     : buildErrorResponse(401, "code_not_valid");
 }
 
-/** Records each request, and accepts it unless the test has queued an answer. It merges nothing. */
+/** Records each request, and accepts it unless the test has queued a handler. It merges nothing. */
 export function createScriptedServer() {
-  const queuedAnswers = [];
+  const queuedHandlers = [];
   const requests = [];
 
   return {
     apiUrl: "https://api.example.com",
     requests,
-    queueAnswer: (answer) => queuedAnswers.push(answer),
+    queueHandler: (handler) => queuedHandlers.push(handler),
     listPushedRecords: (recordType) =>
       requests.flatMap(({ body }) => body?.changes?.[recordType] ?? []),
-    forgetRequests: () => requests.splice(0),
+    clearRequests: () => requests.splice(0),
     async sendRequest(request) {
       const text = await request.text();
       const recordedRequest = {
@@ -60,7 +60,7 @@ export function createScriptedServer() {
         body: text ? JSON.parse(text) : undefined,
       };
       requests.push(recordedRequest);
-      return (queuedAnswers.shift() ?? answerByDefault)(recordedRequest);
+      return (queuedHandlers.shift() ?? buildDefaultResponse)(recordedRequest);
     },
   };
 }

@@ -25,7 +25,7 @@ async function createSyncedApp() {
   const app = await createSessionFixture();
   await createCategory(app.account.database, "Waltzes");
   await app.signIn();
-  app.server.forgetRequests();
+  app.server.clearRequests();
   return app;
 }
 
@@ -72,7 +72,7 @@ test("the songbook stays open after sign-out and a restart", async () => {
 
 test("the songbook stays open after a 401", async () => {
   const app = await createSyncedApp();
-  app.server.queueAnswer(() => buildErrorResponse(401, "token_not_valid"));
+  app.server.queueHandler(() => buildErrorResponse(401, "token_not_valid"));
 
   await Promise.all([
     waitForStatus(app.session.accountStore, "expired"),
@@ -144,7 +144,7 @@ test("after account deletion, a later account gets the whole songbook", async ()
 
 test("an account that was deleted elsewhere and created again gets the whole songbook", async () => {
   const app = await createSyncedApp();
-  app.server.queueAnswer(() => Response.json({ userId: "ana-again", token: "new-token" }));
+  app.server.queueHandler(() => Response.json({ userId: "ana-again", token: "new-token" }));
 
   await app.signIn("Ana@example.com");
 

@@ -9,7 +9,7 @@ afterEach(() => jest.clearAllTimers());
 async function createSignedInApp() {
   const app = await createSessionFixture();
   await app.signIn();
-  app.server.forgetRequests();
+  app.server.clearRequests();
   return app;
 }
 
@@ -75,7 +75,7 @@ test("the requests that arrive during a sync share one run after it", async () =
   const app = await createSignedInApp();
   const statuses = recordStatuses(app);
   const laterRuns = [];
-  app.server.queueAnswer(() => {
+  app.server.queueHandler(() => {
     laterRuns.push(app.session.requestSync(), app.session.requestSync());
     return buildSyncResponse();
   });
@@ -89,7 +89,7 @@ test("the requests that arrive during a sync share one run after it", async () =
 test("the status is failed until a later sync succeeds", async () => {
   const app = await createSignedInApp();
   const statuses = recordStatuses(app);
-  app.server.queueAnswer(failRequest);
+  app.server.queueHandler(failRequest);
 
   await app.session.requestSync();
   await app.session.requestSync();
@@ -101,7 +101,7 @@ test("Sync now sends a rejected record again", async () => {
   const app = await createSignedInApp();
   await createCategory(app.account.database, "Waltzes");
   const rejected = [{ recordType: "categories", index: 0, id: null, reason: "Not valid." }];
-  app.server.queueAnswer(() => buildSyncResponse({ rejected }));
+  app.server.queueHandler(() => buildSyncResponse({ rejected }));
   await app.session.requestSync();
 
   await app.session.syncNow();
