@@ -72,7 +72,7 @@ export class Actor {
 
   private async saveAndOpenEditor(): Promise<void> {
     await this.applyEdit(this.saveEditor ?? (await openEditor(this.buildContext())));
-    const staysOpen = this.random.drawInteger(2) === 0;
+    const staysOpen = this.random.drawBoolean();
     this.saveEditor = staysOpen ? await openEditor(this.buildContext()) : null;
   }
 
@@ -103,11 +103,11 @@ export class Actor {
     let requestCount = 0;
     const transport: Transport = (request) => {
       requestCount += 1;
-      const hasFault = requestCount === 1 || this.random.drawInteger(2) === 0;
+      const hasFault = requestCount === 1 || this.random.drawBoolean();
       const fault = hasFault ? this.random.drawItem(this.listFaults()) : undefined;
       this.faultCount += fault ? 1 : 0;
       return (fault ?? deliverRequest)(request);
     };
-    await this.device.runOnline(transport, () => this.device.session.requestSync());
+    await this.device.runWithTransport(transport, () => this.device.session.requestSync());
   }
 }

@@ -55,16 +55,19 @@ export class Device {
   }
 
   /** Sends requests through `transport` while `task` runs. */
-  async runOnline(transport: Transport, task: () => Promise<void>): Promise<void> {
+  async runWithTransport(transport: Transport, task: () => Promise<void>): Promise<void> {
     const previousTransport = this.network.transport;
     this.network.transport = transport;
-    await task();
-    this.network.transport = previousTransport;
+    try {
+      await task();
+    } finally {
+      this.network.transport = previousTransport;
+    }
   }
 
   /** Syncs over a reliable network, and throws if that fails. */
   async sync(): Promise<void> {
-    await this.runOnline(deliverRequest, () => this.session.requestSync());
+    await this.runWithTransport(deliverRequest, () => this.session.requestSync());
     const progress = this.session.progressStore.getState();
     if (progress.status === "failed") {
       throw progress.error;
@@ -73,7 +76,7 @@ export class Device {
 
   /** Signs in with a mailed code, and waits for the first sync. */
   signIn(email: string): Promise<void> {
-    return this.runOnline(deliverRequest, async () => {
+    return this.runWithTransport(deliverRequest, async () => {
       const [code] = await Promise.all([
         this.server.receiveCode(email),
         this.session.requestCode(email),
@@ -85,7 +88,7 @@ export class Device {
 
   /** Discards all state that is not stored, including the response to a request in progress. */
   restart(): Promise<void> {
-    return this.runOnline(failRequest, async () => {
+    return this.runWithTransport(failRequest, async () => {
       await this.session.close();
       this.session = await this.openSession();
       await this.session.requestSync();

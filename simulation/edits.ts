@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { setImmediate } from "node:timers/promises";
 
-import { MAX_HISTORY_ENTRY_COUNT } from "@/lib/limits";
+import { MAX_HISTORY_ENTRY_COUNT, TRANSPOSE_OFFSET_RANGE } from "@/lib/limits";
 import type { Song } from "@/lib/songs";
 import {
   createCategory,
@@ -30,6 +30,7 @@ import type { SeededRandom } from "./random";
 
 /** Few songs, so that devices often edit the same record. */
 const CATALOG_SONGS = ["Tide", "Ember", "Harbor"].map((title) => buildSong(title));
+const MOVABLE_FAVORITE_COUNT = 10;
 
 export interface EditContext {
   database: Database;
@@ -55,7 +56,7 @@ async function drawCategoryId({ database, random }: EditContext): Promise<string
 
 function drawMove(random: SeededRandom, records: { id: string }[]): Move | undefined {
   const [record, target] = [random.drawItem(records), random.drawItem(records)];
-  const side = random.drawInteger(2) === 0 ? "before" : "after";
+  const side = random.drawBoolean() ? "before" : "after";
   return record && target && { id: record.id, side, targetId: target.id };
 }
 
@@ -71,10 +72,11 @@ const FAVORITE_EDITS: Record<string, RandomEdit> = {
     await setFavoriteCategory(context.database, songRef, await drawCategoryId(context));
   },
   async move({ database, random }) {
-    const move = drawMove(
-      random,
-      await listFavorites(database, { sortOrder: "custom", limit: 10 }),
-    );
+    const favorites = await listFavorites(database, {
+      sortOrder: "custom",
+      limit: MOVABLE_FAVORITE_COUNT,
+    });
+    const move = drawMove(random, favorites);
     return move && moveFavorite(database, move);
   },
 };
@@ -98,7 +100,8 @@ const CATEGORY_EDITS: Record<string, RandomEdit> = {
 const SHEET_EDITS: Record<string, RandomEdit> = {
   async transpose(context) {
     const { songRef } = await drawSong(context);
-    await updateSongPrefs(context.database, songRef, { transpose: context.random.drawInteger(12) });
+    const transpose = context.random.drawInteger(TRANSPOSE_OFFSET_RANGE.max + 1);
+    await updateSongPrefs(context.database, songRef, { transpose });
   },
   view: async (context) => recordSongView(context.database, await drawSong(context)),
   async removeFromHistory({ database, random }) {

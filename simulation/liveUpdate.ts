@@ -41,7 +41,7 @@ export async function deliverLiveUpdates(
   await receiver.signIn(EMAIL);
 
   const delaysMs: number[] = [];
-  await receiver.runOnline(deliverRequest, async () => {
+  await receiver.runWithTransport(deliverRequest, async () => {
     for (let index = 0; index < updateCount; index += 1) {
       delaysMs.push(await deliverNote(sender, receiver, `Verse ${index}`));
     }

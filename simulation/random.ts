@@ -15,6 +15,10 @@ export class SeededRandom {
     return this.drawBytes().readUInt32BE() % count;
   }
 
+  drawBoolean(): boolean {
+    return this.drawInteger(2) === 0;
+  }
+
   /** Undefined if `items` is empty. */
   drawItem<Item>(items: readonly Item[]): Item | undefined {
     return items[this.drawInteger(items.length)];

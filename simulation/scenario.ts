@@ -18,15 +18,14 @@ const STEP_COUNT_PER_ROUND = 60;
 const LONG_HISTORY_SEED_INTERVAL = 100;
 /** Every seed that is a multiple of this ends with a move to a new account. */
 const NEW_ACCOUNT_SEED_INTERVAL = 10;
+/** Each pass can cause one more change: a conflict copy, or the removal of a song's favorite. */
+const FINAL_SYNC_PASS_COUNT = 3;
 
 export interface ScenarioCounts {
   editCount: number;
   faultCount: number;
   conflictCopyCount: number;
 }
-
-/** Each pass can cause one more change: a conflict copy, or the removal of a song's favorite. */
-const FINAL_SYNC_PASS_COUNT = 3;
 
 async function runRound(actors: Actor[], random: SeededRandom): Promise<void> {
   // Offline, so the device's delayed requests stay authorized.
@@ -56,7 +55,7 @@ async function moveToNewAccount(
   device: Device,
   email: string,
 ): Promise<Snapshot> {
-  await device.runOnline(deliverRequest, () => device.session.deleteAccount());
+  await device.runWithTransport(deliverRequest, () => device.session.deleteAccount());
   await device.signIn(email);
   const newDevice = await Device.start(server, { name: email });
   await newDevice.signIn(email);

@@ -67,9 +67,15 @@ async function stopProcess(child: ServerProcess): Promise<void> {
   }
 }
 
+/** False also while the port refuses connections. */
+async function isHealthy(apiUrl: string, signal: AbortSignal): Promise<boolean> {
+  const response = await fetch(`${apiUrl}/health`, { signal }).catch(() => null);
+  return response?.ok ?? false;
+}
+
 async function waitUntilHealthy(apiUrl: string): Promise<void> {
   const signal = AbortSignal.timeout(TIMEOUT_MS);
-  while (!(await fetch(`${apiUrl}/health`, { signal }).catch(() => null))?.ok) {
+  while (!(await isHealthy(apiUrl, signal))) {
     await sleep(HEALTH_POLL_INTERVAL_MS, undefined, { signal });
   }
 }

@@ -11,6 +11,9 @@ import {
 
 import { drawSong, type EditContext, type RandomEdit } from "./edits";
 
+/** Few songs, so that devices often edit the same one. */
+const EDITABLE_SONG_COUNT = 3;
+
 /** Appends a line to `shownText`, or, one time in three, replaces it. */
 function typeLine({ random, log }: EditContext, shownText: string): string {
   if (random.drawInteger(3) > 0) {
@@ -24,7 +27,8 @@ async function drawOwnSong({
   database,
   random,
 }: EditContext): Promise<(Song & { id: string }) | null> {
-  const id = random.drawItem((await listUserSongs(database)).slice(0, 3))?.id;
+  const songs = await listUserSongs(database);
+  const id = random.drawItem(songs.slice(0, EDITABLE_SONG_COUNT))?.id;
   const song = id && (await getUserSong(database, id));
   return song ? { ...song, id } : null;
 }
@@ -63,7 +67,7 @@ async function openSongEditor(context: EditContext): Promise<RandomEdit> {
 
 /** Reads a note or a song as its editor would, and returns the edit that saves it. */
 export function openEditor(context: EditContext): Promise<RandomEdit> {
-  return context.random.drawInteger(2) === 0 ? openNoteEditor(context) : openSongEditor(context);
+  return context.random.drawBoolean() ? openNoteEditor(context) : openSongEditor(context);
 }
 
 export async function deleteSong(context: EditContext): Promise<void> {
