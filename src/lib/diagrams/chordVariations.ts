@@ -1,8 +1,14 @@
 import type { Chord } from "@/lib/chords";
-import { applyDefinition, getChordShape, type VoicingDefinition } from "@/lib/voicings";
+import {
+  applyDefinition,
+  getChordShape,
+  hasPositions,
+  restoreFrets,
+  type VoicingDefinition,
+} from "@/lib/voicings";
 
 import type { InstrumentSetup } from "./instrumentSetup";
-import { findPinnedVariation, type PinnedVoicing } from "./pins";
+import { findPin, type PinnedVoicing } from "./pins";
 import { listVariations, type Variation } from "./variations";
 
 /** What a song adds to its chords: its `{define}` directives and the player's pins. */
@@ -32,8 +38,11 @@ export function getChordVariations(
     return null;
   }
   const definitions = song.definitions.filter((definition) => definition.symbol === symbol);
-  const variations = listVariations(definitions.reduce(applyDefinition, shape));
-  const pinnedVariation = findPinnedVariation(song.pins, symbol, setup, variations);
+  const definedShape = definitions.reduce(applyDefinition, shape);
+  const pin = findPin(song.pins, symbol, setup);
+  const variations = listVariations(pin ? restoreFrets(definedShape, pin.positions) : definedShape);
+  const pinnedVariation =
+    pin && variations.find(({ voicing }) => hasPositions(voicing, pin.positions));
   const preferredVariation = pinnedVariation ?? variations[0];
   return preferredVariation
     ? { chord: shape.chord, variations, pinnedVariation, preferredVariation }

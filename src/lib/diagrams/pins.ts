@@ -1,5 +1,5 @@
 import { transposeChordSymbol } from "@/lib/chords";
-import type { Instrument } from "@/lib/voicings";
+import { listPositions, type Instrument } from "@/lib/voicings";
 
 import type { InstrumentSetup } from "./instrumentSetup";
 import type { Variation } from "./variations";
@@ -19,11 +19,7 @@ function spellWithSharps(symbol: string): string {
   return transposeChordSymbol(symbol, 0, "sharp");
 }
 
-function listPositions(variation: Variation): number[] {
-  return variation.kind === "piano" ? variation.voicing.keys : variation.voicing.frets;
-}
-
-function findPin(
+export function findPin(
   pins: PinnedVoicing[],
   symbol: string,
   setup: InstrumentSetup,
@@ -35,16 +31,6 @@ function findPin(
       pin.instrument === setup.instrument &&
       pin.tuningId === setup.tuningId,
   );
-}
-
-export function findPinnedVariation(
-  pins: PinnedVoicing[],
-  symbol: string,
-  setup: InstrumentSetup,
-  variations: Variation[],
-): Variation | undefined {
-  const pinnedPositions = findPin(pins, symbol, setup)?.positions.join();
-  return variations.find((variation) => listPositions(variation).join() === pinnedPositions);
 }
 
 /** Returns `pins` with `variation` as the pin of `symbol`, or with no such pin if it is undefined. */
@@ -60,8 +46,6 @@ export function replacePin(
     return otherPins;
   }
   const { instrument, tuningId } = setup;
-  return [
-    ...otherPins,
-    { symbol: spellWithSharps(symbol), instrument, tuningId, positions: listPositions(variation) },
-  ];
+  const positions = listPositions(variation.voicing);
+  return [...otherPins, { symbol: spellWithSharps(symbol), instrument, tuningId, positions }];
 }

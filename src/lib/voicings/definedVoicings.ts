@@ -1,4 +1,5 @@
-import { buildDefinedFrettedVoicing } from "./fretted/definedFrettedVoicing";
+import { hasPositions, listPositions } from "./describeVoicing";
+import { buildDefinedFrettedVoicing, hasOnlyChordNotes } from "./fretted/definedFrettedVoicing";
 import { buildDefinedPianoVoicing } from "./piano/definedPianoVoicing";
 import {
   type ChordShape,
@@ -7,15 +8,12 @@ import {
   type VoicingDefinition,
 } from "./types";
 
-/** Identifies a voicing among the variations of one chord, instrument and tuning. */
-function getVoicingId(voicing: Voicing): string {
-  return ("keys" in voicing ? voicing.keys : voicing.frets).join(",");
-}
-
 function prependVoicing<Item extends Voicing>(voicing: Item | null, variations: Item[]): Item[] {
   if (!voicing) return variations;
-  const others = variations.filter((other) => getVoicingId(other) !== getVoicingId(voicing));
-  return [voicing, ...others].slice(0, MAX_VARIATION_COUNT);
+  const otherVariations = variations.filter(
+    (other) => !hasPositions(other, listPositions(voicing)),
+  );
+  return [voicing, ...otherVariations].slice(0, MAX_VARIATION_COUNT);
 }
 
 /** Puts the voicing of `definition` first among the variations, if it fits the instrument. */
@@ -26,4 +24,16 @@ export function applyDefinition(shape: ChordShape, definition: VoicingDefinition
   }
   const voicing = buildDefinedFrettedVoicing(shape, definition);
   return { ...shape, variations: prependVoicing(voicing, shape.variations) };
+}
+
+/**
+ * Adds stored `frets` that the ranking does not select, if they sound only notes of the chord.
+ * They replace the last variation, so every index stays valid with or without them.
+ */
+export function restoreFrets(shape: ChordShape, frets: number[]): ChordShape {
+  if (shape.instrument === "piano") return shape;
+  if (shape.variations.some((voicing) => hasPositions(voicing, frets))) return shape;
+  const voicing = buildDefinedFrettedVoicing(shape, { frets });
+  if (!voicing || !hasOnlyChordNotes(frets, shape)) return shape;
+  return { ...shape, variations: [...shape.variations.slice(0, -1), voicing] };
 }

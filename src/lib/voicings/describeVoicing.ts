@@ -12,7 +12,7 @@ export interface SoundingNote {
   isRoot: boolean;
 }
 
-export interface FrettedCaption {
+interface FrettedCaption {
   kind: "openPosition" | "barre" | "position";
   /** The lowest pressed fret, or 0 if none is pressed. */
   fret: number;
@@ -46,6 +46,15 @@ export function listMidiNotes(shape: ChordShape, voicing: Voicing): number[] {
   if (shape.instrument === "piano")
     throw new TypeError("voicing has frets, but shape.instrument is piano");
   return listPitches(voicing.frets, shape.tuning);
+}
+
+/** The frets or keys, which identify a voicing for one chord, instrument and tuning. */
+export function listPositions(voicing: Voicing): number[] {
+  return "keys" in voicing ? voicing.keys : voicing.frets;
+}
+
+export function hasPositions(voicing: Voicing, positions: number[]): boolean {
+  return listPositions(voicing).join() === positions.join();
 }
 
 export function getFrettedCaption({ frets, barres }: FrettedVoicing): FrettedCaption {

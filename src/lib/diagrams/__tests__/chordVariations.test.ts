@@ -44,6 +44,35 @@ describe("a pin", () => {
   });
 });
 
+describe("a pin whose frets are not among the variations", () => {
+  function lookUpPinnedG(positions) {
+    const pins = [{ symbol: "G", instrument: "guitar", tuningId: "standard", positions }];
+    return getChordVariations("G", GUITAR, { definitions: [], pins });
+  }
+
+  test("still chooses those frets", () => {
+    const { preferredVariation } = lookUpPinnedG([3, -1, 0, 4, 3, 3]);
+
+    expect(preferredVariation.voicing.frets).toEqual([3, -1, 0, 4, 3, 3]);
+  });
+
+  test("replaces only the last variation", () => {
+    const { variations } = lookUpPinnedG([3, -1, 0, 4, 3, 3]);
+
+    expect(variations.slice(0, -1)).toEqual(
+      getChordVariations("G", GUITAR).variations.slice(0, -1),
+    );
+  });
+
+  test("is ignored if they sound a note outside the chord", () => {
+    expect(lookUpPinnedG([3, 2, 0, 0, 0, 1]).pinnedVariation).toBeUndefined();
+  });
+
+  test("is ignored if they do not fit the instrument", () => {
+    expect(lookUpPinnedG([3, 2]).pinnedVariation).toBeUndefined();
+  });
+});
+
 describe("a song's definition", () => {
   const song = { definitions: [G_DEFINITION], pins: [] };
 

@@ -1,11 +1,7 @@
 import { parseChord } from "@/lib/chords";
-import {
-  applyDefinition,
-  buildDefinedFrettedVoicing,
-  buildDefinedPianoVoicing,
-  getChordShape,
-  GUITAR_TUNINGS,
-} from "@/lib/voicings";
+import { applyDefinition, getChordShape, GUITAR_TUNINGS } from "@/lib/voicings";
+import { buildDefinedFrettedVoicing } from "@/lib/voicings/fretted/definedFrettedVoicing";
+import { buildDefinedPianoVoicing } from "@/lib/voicings/piano/definedPianoVoicing";
 
 import { formatFrets } from "./notation";
 

@@ -16,17 +16,25 @@ import { isUnobstructed, listPlacements } from "./placements";
 const MAX_DEFINED_FRET = 24;
 const MAX_DEFINED_FRET_SPAN = 5;
 
-function fitsInstrument(frets: number[], { chord, instrument, tuning }: FrettedQuery): boolean {
-  const areFretsValid = frets.every(
-    (fret) => Number.isInteger(fret) && fret >= MUTED && fret <= MAX_DEFINED_FRET,
-  );
-  const pitches = listPitches(frets, tuning);
-  if (frets.length !== tuning.length || !areFretsValid || pitches.length === 0) return false;
+export function hasOnlyChordNotes(frets: number[], { chord, tuning }: FrettedQuery): boolean {
+  return listPitches(frets, tuning).every((pitch) => findChordNote(chord, pitch));
+}
+
+function isValidFret(fret: number): boolean {
+  return Number.isInteger(fret) && fret >= MUTED && fret <= MAX_DEFINED_FRET;
+}
+
+/** Ignores octaves, so low G counts as standard. */
+function isStandardTuning({ instrument, tuning }: FrettedQuery): boolean {
+  return listStringNames(tuning).join() === listStringNames(STANDARD_TUNINGS[instrument]).join();
+}
+
+function fitsInstrument(frets: number[], query: FrettedQuery): boolean {
+  if (frets.length !== query.tuning.length || !frets.every(isValidFret)) return false;
+  if (frets.every((fret) => fret === MUTED)) return false;
   if (getFretSpan(frets) > MAX_DEFINED_FRET_SPAN) return false;
   // A note outside the chord is the author's choice in standard tuning, and a mismatch in others.
-  const isStandard =
-    listStringNames(tuning).join() === listStringNames(STANDARD_TUNINGS[instrument]).join();
-  return isStandard || pitches.every((pitch) => findChordNote(chord, pitch));
+  return isStandardTuning(query) || hasOnlyChordNotes(frets, query);
 }
 
 /** Whether each pressed string has a finger, and each finger holds one fret. */
