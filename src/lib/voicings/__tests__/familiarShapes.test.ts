@@ -44,6 +44,18 @@ test.each([
   ["C#m", "x46654", "013421"],
   ["D/A", "x00232", "000132"],
   ["C/G", "332010", "342010"],
+  ["C7/G", "3x2310", "302410"],
+  ["E/G#", "4x2400", "301400"],
+  ["Bm/A", "x00432", "000321"],
+  ["Bm/D", "xx0432", "000321"],
+  ["Gm/D", "xx0333", "000111"],
+  ["Gm/F", "xx3333", "001111"],
+  ["Eb/F", "xx3343", "001121"],
+  ["Bb7/F", "xx3334", "001112"],
+  ["Cm7/F", "131311", "131411"],
+  ["Bm9", "x20222", "010234"],
+  ["F9sus4", "xx3343", "001121"],
+  ["Dmadd9", "x5325x", "032140"],
 ])("guitar %s starts with %s, fingered %s", (symbol, frets, fingers) => {
   expect(formatFirstVoicing(symbol, "guitar")).toEqual([frets, fingers]);
 });
@@ -66,6 +78,10 @@ test.each([
   ["Bb", "3211", "3211"],
   ["Bm", "4222", "3111"],
   ["Fm7", "1313", "1324"],
+  ["Dadd9", "2425", "1314"],
+  ["Eadd9", "1422", "1423"],
+  ["Gadd9", "2232", "1121"],
+  ["G5", "0235", "0124"],
 ])("ukulele %s starts with %s, fingered %s", (symbol, frets, fingers) => {
   expect(formatFirstVoicing(symbol, "ukulele")).toEqual([frets, fingers]);
 });
@@ -95,8 +111,12 @@ test("open C is followed by its A form and its E form", () => {
   expect(variations.slice(0, 3).map(({ baseFret }) => baseFret)).toEqual([1, 3, 8]);
 });
 
-test("the four-string F follows the full barre", () => {
-  expect(formatFrets(getChordShape("F", "guitar").variations[1])).toBe("xx3211");
+test.each([
+  ["F", "xx3211"],
+  ["F#", "xx4322"],
+  ["Gm", "xx5333"],
+])("the full barre of %s is followed by its four-string form %s", (symbol, frets) => {
+  expect(formatFrets(getChordShape(symbol, "guitar").variations[1])).toBe(frets);
 });
 
 test("open B7 has no barre", () => {
