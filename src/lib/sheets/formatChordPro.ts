@@ -1,4 +1,4 @@
-import { isMarker, isNoChord } from "./chordTokens";
+import { isInlineMarker, isNoChord } from "./chordTokens";
 import { formatChordLine, getEndColumn } from "./columns";
 import { getSectionLabel } from "./parser/readDirective";
 import { readStatements } from "./parser/readStatements";
@@ -52,20 +52,18 @@ function formatHeading(text: string): string {
 
 function formatBracket(chord: SheetChord | null): string {
   if (!chord) return "";
-  return chord.symbol || isNoChord(chord.text) ? `[${chord.text}]` : `[*${chord.text}]`;
-}
-
-function isBareMarker({ text }: SheetChord): boolean {
-  return isMarker(text) && !isNoChord(text);
+  if (chord.symbol || isNoChord(chord.text)) return `[${chord.text}]`;
+  // ChordPro's brackets do not nest.
+  return `[*${chord.text.replaceAll("[", "(").replaceAll("]", ")")}]`;
 }
 
 function formatBracketedChords(chords: PositionedChord[]): string {
   const parts = chords.map((chord, index) => {
-    const text = isBareMarker(chord) ? chord.text : formatBracket(chord);
+    const text = isInlineMarker(chord) ? chord.text : formatBracket(chord);
     const previous = chords[index - 1];
     const gap = previous ? chord.column - getEndColumn(previous) : 0;
     // The parser reads a closing bracket as one column of the gap.
-    const followsBracket = previous !== undefined && !isBareMarker(previous);
+    const followsBracket = previous !== undefined && !isInlineMarker(previous);
     return " ".repeat(Math.max(0, followsBracket ? gap - 1 : gap)) + text;
   });
   return parts.join("");

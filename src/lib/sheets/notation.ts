@@ -50,7 +50,7 @@ export function formatGermanSymbol(symbol: string): string {
   return symbol.replace(B_NOTE_PATTERN, "$1H");
 }
 
-/** Standardizes a song's key. In German notation `B` is B flat if the sheet has that chord. */
+/** Standardizes a song's key. In German notation, `B` is whichever of B and Bb is played first. */
 export function resolveKey(
   text: string | null | undefined,
   { lines, isGermanNotation }: Pick<Sheet, "lines" | "isGermanNotation">,
@@ -58,5 +58,5 @@ export function resolveKey(
   const key = text ? parseKey(text) : null;
   if (!key || !isGermanNotation || !text?.trim().startsWith("B")) return key;
   const germanKey = key.replace(B_NOTE_PATTERN, "Bb");
-  return listChordSequence(lines).includes(germanKey) ? germanKey : key;
+  return listChordSequence(lines).find((symbol) => symbol === germanKey || symbol === key) ?? key;
 }

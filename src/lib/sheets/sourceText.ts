@@ -1,7 +1,7 @@
 import { type FieldName, findField } from "./parser/findField";
 import { normalizeLines } from "./parser/normalizeLines";
 import { parseSheet } from "./parser/parseSheet";
-import { readDirective } from "./parser/readDirective";
+import { readDirective, splitInlineDirectives } from "./parser/readDirective";
 import { readPlainMetadata } from "./parser/readPlainMetadata";
 import type { Directive } from "./parser/types";
 
@@ -40,8 +40,8 @@ export function removeFields(body: string, names: FieldName[]): string {
 
 /** Returns the directives of a line that holds nothing else. */
 function readLineDirectives(line: string): Directive[] {
-  const directive = readDirective(line);
-  if (directive) return [directive];
+  const directives = splitInlineDirectives(line).map(readDirective);
+  if (directives.every((directive) => directive !== null)) return directives;
   const statements = readPlainMetadata(line) ?? [];
   return statements.every((statement) => statement.kind === "directive") ? statements : [];
 }

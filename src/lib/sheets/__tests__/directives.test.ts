@@ -10,6 +10,7 @@ describe("metadata", () => {
     ["Title: Weir\nArtist: The Herons", { title: "Weir", artist: "The Herons" }],
     ["Key: [Bb]", { key: "Bb" }],
     ["Key: G  Capo: 2", { key: "G", capo: 2 }],
+    ["Key Bb · Capo 3 · G shapes", { key: "G", capo: 3 }],
     ["Capo on 3rd fret", { capo: 3 }],
     ["{c: Capo IV}", { capo: 4 }],
     ["{capo: 99}\n{key: unknown}", { key: null, capo: 0 }],
@@ -91,6 +92,8 @@ describe("other directives", () => {
 
   test.each([
     ["{only a whisper}", "only a whisper"],
+    ["{Hallelujah}", "Hallelujah"],
+    ["haul {soh}away{eoh} boys", "haul away boys"],
     ["#9 bus to town", "#9 bus to town"],
     ["haul {c: twice}", "haul\ntwice"],
   ])("the words of %j are kept", (body, text) => {
@@ -101,6 +104,13 @@ describe("other directives", () => {
     expect(formatBody("{composer: Ada Reed}\n{c: Music by %{composer}%{year|, %{}}}")).toBe(
       "Music by Ada Reed",
     );
+  });
+
+  test("a remark after a section name in a comment stays a comment", () => {
+    expect(parseSheet("{c: Bridge: softly}").lines).toMatchObject([
+      { content: { kind: "heading", text: "Bridge" } },
+      { content: { kind: "comment", text: "softly" } },
+    ]);
   });
 
   test("chords in a comment are chords", () => {

@@ -29,6 +29,10 @@ describe("bracketed chords", () => {
     expect(formatLines("mill ([C] [G])", 2)).toEqual(["     (D A)", "mill"]);
   });
 
+  test("a beat slash between two chords does not make a slash chord", () => {
+    expect(formatLines("[G]a[/]w[D]ay")[0]).toBe("G/ D");
+  });
+
   test("a line of chords and bars is one row", () => {
     expect(formatLines("| [C] . | [G] . | x2")).toEqual(["| C  . | G  . | x2"]);
   });
@@ -44,10 +48,14 @@ describe("chords above lyrics", () => {
     "Do do do",
     "Ah, a bad egg",
     "a a a",
+    "A a...",
     "(A little slower)",
     "Tuning: D A D G A D",
     "E A D G B E",
     "C   x32010",
+    "D   D U   U D",
+    "D.C.",
+    "Strumming: D  D  D  D",
   ])("%j has no chords", (line) => {
     expect(listSymbols(`${line}\nby the weir`)).toEqual([]);
   });
@@ -62,6 +70,10 @@ describe("chords above lyrics", () => {
     ["C   G (hold a bar)", ["C", "G"]],
     ["Part B: C G", ["C", "G"]],
     ["C(III)   G*", ["C", "G"]],
+    ["C↓   G↓↑", ["C", "G"]],
+    ["C   G(x2)", ["C", "G"]],
+    ["C G twice", ["C", "G"]],
+    ["C G repeat and fade", ["C", "G"]],
   ])("%j is a chord line", (line, symbols) => {
     expect(listSymbols(`${line}\nby the weir`)).toEqual(symbols);
   });
@@ -82,6 +94,33 @@ describe("chords above lyrics", () => {
 
   test("chords past the end of the lyrics keep their columns", () => {
     expect(formatLines("C      F   G\nrain")).toEqual(["C      F   G", "rain"]);
+  });
+
+  test.each(["C-G  Am", "|C   |G", "R: C  G", "C/// G///"])(
+    "the punctuation of %j does not stretch the lyrics",
+    (chordLine) => {
+      expect(formatLines(`${chordLine}\nwandering homeward`)).toEqual([
+        chordLine,
+        "wandering homeward",
+      ]);
+    },
+  );
+
+  test("a period stays with its transposed chord", () => {
+    expect(formatLines("C.   G.\nmoss fern", 1)).toEqual(["C#.  G#.", "moss fern"]);
+  });
+
+  test.each([
+    "moss and fern [x2]",
+    "moss [...] and fern",
+    "Chorus: moss and fern",
+    "# of days we had",
+  ])("%j is the lyric of the chord line above it", (lyrics) => {
+    expect(formatLines(`        C   G\n${lyrics}`)).toEqual(["        C   G", lyrics]);
+  });
+
+  test("a heading with a remark is not the lyric of the chord line above it", () => {
+    expect(listKinds("C   G\n[Verse] (softly)")).toEqual(["chords", "heading", "lyrics"]);
   });
 
   test("[ch] and [tab] markup takes no columns", () => {
@@ -107,6 +146,9 @@ describe("headings", () => {
     ["PRE-CHORUS", "PRE-CHORUS"],
     ["(Guitar solo)", "Guitar solo"],
     ["[Chorus] x2", "Chorus x2"],
+    ["Verse 2 (softly):", "Verse 2 (softly)"],
+    ["**Bridge**", "Bridge"],
+    ["----- Bridge -----", "Bridge"],
     ["{c: Outro}", "Outro"],
     ["{Verse 1}", "Verse 1"],
     ['{start_of_verse: label="2."}', "2."],
@@ -123,9 +165,19 @@ describe("headings", () => {
     ]);
   });
 
-  test("chords beside a heading do not attach to the next line", () => {
-    expect(listKinds("Intro: C G\nfirst light")).toEqual(["heading", "chords", "lyrics"]);
-  });
+  test.each(["Intro: C G", "Intro C G", "Intro - C G Am F", "Solo 2  C  G"])(
+    "the chords of %j do not attach to the next line",
+    (line) => {
+      expect(listKinds(`${line}\nfirst light`)).toEqual(["heading", "chords", "lyrics"]);
+    },
+  );
+
+  test.each(["Break a leg", "Bridge A", "Solo a e"])(
+    "%j is neither a heading nor chords",
+    (line) => {
+      expect(formatLines(line, 2)).toEqual([line]);
+    },
+  );
 });
 
 describe("tabs", () => {
@@ -139,6 +191,11 @@ describe("tabs", () => {
     ["{sot}\ne| 0 2 3\n{eot}", true],
     ["Mill Song\n---------", false],
     ["1-2-3-4", false],
+    ["Eb----------", true],
+    ["A--xx--xx--", true],
+    ["Both--of us", false],
+    ["Ahhhh--- yes", false],
+    ["A-----men", false],
   ])("hasTabs of %j is %s", (body, hasTabs) => {
     expect(parseSheet(body).hasTabs).toBe(hasTabs);
   });

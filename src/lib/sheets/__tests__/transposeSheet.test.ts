@@ -59,4 +59,8 @@ describe("notation", () => {
   test("the key B of a German sheet is B flat", () => {
     expect(parseSheet("{key: B}\n[B]figs [Hdim]dates").metadata.key).toBe("Bb");
   });
+
+  test("the key B stays B if a German sheet plays H before B", () => {
+    expect(parseSheet("{key: B}\n[H]figs [B]dates").metadata.key).toBe("B");
+  });
 });

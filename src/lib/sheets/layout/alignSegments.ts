@@ -1,5 +1,6 @@
-import { measureChord, measureText } from "@/lib/sheets/columns";
-import type { PositionedChord, Segment } from "@/lib/sheets/types";
+import { isPunctuation } from "@/lib/sheets/chordTokens";
+import { getEndColumn, measureText } from "@/lib/sheets/columns";
+import type { PositionedChord, Segment, SheetChord } from "@/lib/sheets/types";
 
 import { areArabicLettersConnected } from "./joinArabicLetters";
 import type { AlignedLine } from "./pairRows";
@@ -18,13 +19,13 @@ export function alignSegments(segments: Segment[]): AlignedLine {
   let lyrics = "";
   let previousText = "";
   let lyricsWidth = 0;
-  let minChordColumn = 0;
+  let lastChord: PositionedChord | undefined;
 
   for (const { chord, text } of segments) {
-    const column = Math.max(lyricsWidth, minChordColumn);
+    const column = chord && lastChord ? getChordColumn(chord, lastChord, lyricsWidth) : lyricsWidth;
     if (chord) {
-      chords.push({ text: chord.text, symbol: chord.symbol, column });
-      minChordColumn = column + measureChord(chord) + CHORD_GAP_COLUMNS;
+      lastChord = { text: chord.text, symbol: chord.symbol, column };
+      chords.push(lastChord);
     }
     if (text === "") continue;
 
@@ -34,6 +35,17 @@ export function alignSegments(segments: Segment[]): AlignedLine {
     previousText = text;
   }
   return { chords, lyrics: lyrics.trimEnd() };
+}
+
+function getChordColumn(chord: SheetChord, previous: PositionedChord, textColumn: number): number {
+  const endColumn = getEndColumn(previous);
+  if (textColumn === endColumn && canTouch(previous, chord)) return textColumn;
+  return Math.max(textColumn, endColumn + CHORD_GAP_COLUMNS);
+}
+
+/** Punctuation needs no gap, as in `|G-D`, but a chord after a slash would read as a bass note. */
+function canTouch(first: SheetChord, second: SheetChord): boolean {
+  return first.text !== "/" && (isPunctuation(first) || isPunctuation(second));
 }
 
 function getPadding(textBefore: string, textAfter: string): string {

@@ -32,7 +32,7 @@ const KNOWN_NAMES = new Set([
   ...DIRECTIVE_ALIASES.values(),
   ..."capo chorus repeat highlight meta transpose soh eoh".split(" "),
   ..."album arranger composer copyright duration lyricist sorttitle tempo time year".split(" "),
-  ..."col columns diagrams grid image pagetype titles".split(" "),
+  ..."col colb columns diagrams grid image ng np npp pagetype titles".split(" "),
 ]);
 const KNOWN_FAMILY_PATTERN = /^(?:start_of_|end_of_|x_)|(?:font|size|colou?r)$/;
 

@@ -2,9 +2,13 @@ import { isMarker, readChordToken } from "@/lib/sheets/chordTokens";
 import { measureChord, measureText, positionWords } from "@/lib/sheets/columns";
 import type { LineContent, PositionedChord, Segment, SheetChord } from "@/lib/sheets/types";
 
-import { readJoinedChords } from "./readChordLine";
+import { readChordList } from "./readJoinedChords";
 
-const OPTIONAL_CHORDS_PATTERN = /\(\[([A-H][^[\]]{0,12}(?:\] {0,3}\[[A-H][^[\]]{0,12}){0,8})\]\)/g;
+const CHORD = "[A-H][^[\\]]{0,12}";
+const NEXT_CHORD = `\\] {0,3}\\[${CHORD}`;
+/** Bracketed chords in parentheses: `([A] [Dm])`. */
+const OPTIONAL_CHORDS_PATTERN = new RegExp(`\\(\\[(${CHORD}(?:${NEXT_CHORD}){0,8})\\]\\)`, "g");
+/** Any letter but those of the markers `N.C.` and `x2`. */
 const LYRIC_LETTER_PATTERN = /[abd-mo-wyz]/i;
 
 /** Splits a line at its bracketed chords. Brackets that hold anything else stay in the text. */
@@ -50,9 +54,7 @@ function readBracket(content: string): SheetChord[] {
   const text = content.trim();
   const isAnnotation = text.startsWith("*") && text.length > 1;
   if (isAnnotation) return [{ text: text.slice(1).trim(), symbol: null }];
-
-  const groups = text.split(/ +/).map((word) => readJoinedChords(word));
-  return groups.every((group) => group !== null) ? groups.flat() : [];
+  return readChordList(text) ?? [];
 }
 
 export function hasChords(segments: Segment[]): boolean {
@@ -66,7 +68,6 @@ export function createBracketedLine(segments: Segment[]): LineContent {
 }
 
 function hasLyrics({ text }: Segment): boolean {
-  // The only letters in markers are those of `N.C.` and `x2`.
   if (LYRIC_LETTER_PATTERN.test(text)) return true;
   return text.split(" ").some((word) => word !== "" && !isMarker(word));
 }

@@ -2,13 +2,13 @@ import { DIRECTIVE_ALIASES, isKnownDirective } from "./directiveNames";
 import { isSectionName } from "./sectionNames";
 import type { Directive } from "./types";
 
+/** Captures the name and the colon, and skips an instrument selector between them. */
 const NAME_PATTERN = /^(\+?[a-z][\w.]*)(?:-[\w!-]+)?(?: *(:)| |$)/i;
+const CAPITALIZED_WORD_PATTERN = /^[A-Z][a-z]+$/;
+const HIGHLIGHT_MARK_PATTERN = /\{[se]oh\}/gi;
 const BRACED_TEXT_PATTERN = /\{[^{}]*\}/g;
 const SEPARATE_BRACES_PATTERN = /^[^{}]*\}[^{]*\{/;
-const REFERENCE_PATTERN = /%\{([\w.]{1,40})(?:\|(?:[^{}]|\{\w{0,40}\}){0,100})?\}/g;
 const LABEL_ATTRIBUTE_PATTERN = /\blabel=(?:"([^"]*)"|'([^']*)')/;
-/** Values may refer to each other, so an unbounded length could grow exponentially. */
-const MAX_REFERENCED_LENGTH = 60;
 
 export function createDirective(name: string, value: string): Directive {
   return { kind: "directive", name, value, source: `{${name}: ${value}}` };
@@ -33,9 +33,11 @@ export function readDirective(line: string): Directive | null {
   if (!match) return null;
 
   const writtenName = (match[1] ?? "").toLowerCase();
+  const hasColon = match[2] !== undefined;
   const name = DIRECTIVE_ALIASES.get(writtenName) ?? writtenName;
   const value = content.slice(match[0].length).trim();
-  const isPhrase = match[2] === undefined && value !== "";
+  // `{a little slower}` and `{Hallelujah}` are text, although `a` is short for `artist`.
+  const isPhrase = !hasColon && (value !== "" || CAPITALIZED_WORD_PATTERN.test(content));
   if (isPhrase && writtenName === "a") return null;
   if (!isKnownDirective(name) && (isPhrase || isSectionName(name))) return null;
 
@@ -57,22 +59,11 @@ export function getSectionLabel({ value }: Directive): string {
   return match?.[1] ?? match?.[2] ?? "";
 }
 
-/**
- * Replaces `%{name}` with that directive's value. The key becomes a chord, so that it transposes.
- */
-export function expandReferences(line: string, directiveValues: Map<string, string>): string {
-  if (!line.includes("%{")) return line;
-  return line.replace(REFERENCE_PATTERN, (_reference, name: string) => {
-    const value = directiveValues.get(name) ?? "";
-    if (value.length > MAX_REFERENCED_LENGTH) return "";
-    return name === "key" && value !== "" ? `[${value}]` : value;
-  });
-}
-
 /** Moves each directive that shares a line with other text to a line of its own. */
-export function splitInlineDirectives(line: string): string[] {
-  if (unwrapBraces(line) !== null) return [line];
+export function splitInlineDirectives(writtenLine: string): string[] {
+  if (!writtenLine.includes("{") || unwrapBraces(writtenLine) !== null) return [writtenLine];
 
+  const line = writtenLine.replace(HIGHLIGHT_MARK_PATTERN, "").trimEnd();
   const parts: string[] = [];
   let textStart = 0;
   for (const match of line.matchAll(BRACED_TEXT_PATTERN)) {

@@ -1,28 +1,22 @@
-import { readChordToken } from "@/lib/sheets/chordTokens";
+import { isInlineMarker, readChordToken } from "@/lib/sheets/chordTokens";
 import type { PositionedChord } from "@/lib/sheets/types";
 
-import { stripChordMarkup } from "./normalizeLines";
-import { createBracketedLine, flattenSegments, hasChords, splitAtBrackets } from "./readBrackets";
-import { isChordLegend, readChordLine } from "./readChordLine";
+import { flattenSegments, hasChords, splitAtBrackets } from "./readBrackets";
+import { readChordLine } from "./readChordLine";
 import { readDirective, unwrapBraces } from "./readDirective";
 import { readHeading } from "./readHeading";
+import { readMusicLine } from "./readMusicLine";
 import { readPlainMetadata } from "./readPlainMetadata";
 import { isDivider, isStaffLine } from "./readStaves";
-import type { Directive, Statement } from "./types";
-
-/** A line whose meaning depends on the lines above and below it. */
-type PlainLine =
-  | { kind: "plainChords"; chords: PositionedChord[] }
-  | { kind: "plainText"; text: string }
-  | { kind: "staffLine"; text: string };
-
-export type ClassifiedLine = Statement | PlainLine;
+import type { ClassifiedLine, Directive, Statement } from "./types";
 
 export interface LineContext {
   hasDirectives: boolean;
   isInTabBlock: boolean;
   /** True until the first line with chords. */
   isInHeader: boolean;
+  /** The previous line, if it is a line of unbracketed chords. */
+  chordsAbove: PositionedChord[] | null;
   /** The values of the directives read so far, by name. */
   directiveValues: Map<string, string>;
 }
@@ -35,7 +29,7 @@ const DASH_JOINED_CHORDS_PATTERN = /^[^|]*-[A-G]/;
 export function readLine(line: string, context: LineContext): ClassifiedLine[] {
   if (line === "") return [{ kind: "blank" }];
   if (isSourceComment(line, context)) return [{ kind: "sourceComment", source: line }];
-  if (isOnlyMusic(line)) return [readMusicLine(line)];
+  if (!context.chordsAbove && isBracketedLyricLine(line)) return [readMusicLine(line)];
 
   const directive = readDirective(line);
   if (directive) return expandDirective(directive, context);
@@ -43,17 +37,21 @@ export function readLine(line: string, context: LineContext): ClassifiedLine[] {
 
   const text = unwrapBraces(line) ?? line;
   if (text === "" || isDivider(text)) return [{ kind: "blank" }];
-  return readNewMetadata(text, context) ?? readContentLine(text);
+  const metadata = readNewMetadata(text, context);
+  if (metadata) return metadata;
+  return context.chordsAbove
+    ? readLineBelowChords(text, context.chordsAbove)
+    : readContentLine(text);
 }
 
-/** `#1 on the list` is a lyric, and so is `#word` outside ChordPro files. */
-function isSourceComment(line: string, { hasDirectives }: LineContext): boolean {
+/** `#1 on the list` is a lyric. Outside ChordPro files, so are `#word` and a line below chords. */
+function isSourceComment(line: string, { hasDirectives, chordsAbove }: LineContext): boolean {
   if (!line.startsWith("#") || /^#\d/.test(line)) return false;
-  return hasDirectives || !/^#\p{L}/u.test(line);
+  return hasDirectives || !(chordsAbove || /^#\p{L}/u.test(line));
 }
 
 /** Recognizes the most common line, lyrics with bracketed chords, without trying every format. */
-function isOnlyMusic(line: string): boolean {
+function isBracketedLyricLine(line: string): boolean {
   if (!CHORD_BEFORE_WORD_PATTERN.test(line) || OTHER_SYNTAX_PATTERN.test(line)) return false;
   return !startsWithLabel(line.trimStart());
 }
@@ -72,18 +70,29 @@ function expandDirective(directive: Directive, context: LineContext): Classified
   if (name !== "comment" && name !== "highlight") return [directive];
   if (value === "") return [];
 
-  const statements = readNewMetadata(value, context) ?? readHeadingLine(value);
-  if (statements) return statements;
-  const segments = splitAtBrackets(value);
-  if (hasChords(segments)) return [{ kind: "chords", chords: flattenSegments(segments) }];
-  return [{ kind: name === "highlight" ? "heading" : "comment", text: value }];
+  const kind = name === "highlight" ? "heading" : "comment";
+  return readNewMetadata(value, context) ?? readComment(value, kind);
+}
+
+/** Reads the value of a comment, which may hold a section name or bracketed chords. */
+function readComment(text: string, kind: "heading" | "comment"): ClassifiedLine[] {
+  const [heading, remainder] = readHeadingLine(text) ?? [];
+  if (heading && remainder?.kind === "plainText") {
+    return kind === "heading" ? [{ kind, text }] : [heading, { kind, text: remainder.text }];
+  }
+  if (heading) return remainder ? [heading, remainder] : [heading];
+
+  const segments = splitAtBrackets(text);
+  return [
+    hasChords(segments) ? { kind: "chords", chords: flattenSegments(segments) } : { kind, text },
+  ];
 }
 
 function readNewMetadata(line: string, context: LineContext): ClassifiedLine[] | null {
   const statements = readPlainMetadata(line);
   if (!statements) return null;
   const directives = statements.filter((statement) => statement.kind === "directive");
-  if (!directives.every((directive) => isOpenField(directive, context))) return null;
+  if (!directives.every((directive) => isExpectedField(directive, context))) return null;
   if (directives.length === statements.length) return directives;
 
   // The rest of the line may be music, as in `Intro: G D (capo 2)`.
@@ -92,9 +101,24 @@ function readNewMetadata(line: string, context: LineContext): ClassifiedLine[] |
 }
 
 /** A second `Capo 4` is an instruction to display, and a `Song: ...` among chords is a lyric. */
-function isOpenField({ name }: Directive, { directiveValues, isInHeader }: LineContext): boolean {
+function isExpectedField(
+  { name }: Directive,
+  { directiveValues, isInHeader }: LineContext,
+): boolean {
   if (directiveValues.has(name)) return false;
   return isInHeader || name === "key" || name === "capo";
+}
+
+/** Keeps `slow tram [x2]` whole, and also `Chorus: slow tram` if `chords` start after its label. */
+function readLineBelowChords(line: string, chords: PositionedChord[]): ClassifiedLine[] {
+  const results = readContentLine(line);
+  const last = results.at(-1);
+  const hasOnlyMarkers =
+    last?.kind === "lyrics" && last.segments.every(({ chord }) => !chord || isInlineMarker(chord));
+  const isBelowAllChords =
+    last?.kind === "plainText" &&
+    chords.every(({ column }) => column >= line.length - last.text.length);
+  return hasOnlyMarkers || isBelowAllChords ? [{ kind: "plainText", text: line }] : results;
 }
 
 function readContentLine(line: string): ClassifiedLine[] {
@@ -113,31 +137,4 @@ function readHeadingLine(line: string): ClassifiedLine[] | null {
     statement,
     music.kind === "plainChords" ? { kind: "chords", chords: music.chords } : music,
   ];
-}
-
-function readMusicLine(line: string): ClassifiedLine {
-  if (line.includes("[ch]")) return readMarkupLine(line);
-  return readBracketedLine(line) ?? readUnmarkedLine(line);
-}
-
-function readMarkupLine(line: string): ClassifiedLine {
-  const text = stripChordMarkup(line);
-  const unmarked = readUnmarkedLine(text);
-  if (unmarked.kind === "plainChords" || isChordLegend(text)) return unmarked;
-  const bracketedText = line.replaceAll("[ch]", "[").replaceAll("[/ch]", "]");
-  return readBracketedLine(bracketedText) ?? unmarked;
-}
-
-function readBracketedLine(line: string): Statement | null {
-  if (!line.includes("[")) return null;
-  const segments = splitAtBrackets(line.trimStart());
-  if (!hasChords(segments)) return null;
-  // In `G  D  [x2]` only the marker is bracketed.
-  const hasOnlyMarkers = segments.every((segment) => !segment.chord?.symbol);
-  return hasOnlyMarkers && readChordLine(line) ? null : createBracketedLine(segments);
-}
-
-function readUnmarkedLine(line: string): PlainLine {
-  const chords = readChordLine(line);
-  return chords ? { kind: "plainChords", chords } : { kind: "plainText", text: line };
 }

@@ -21,6 +21,8 @@ const CAPO_LABEL = "capo[ :=-]*(?:(?:on|at|the|fret) )*";
 const CAPO_VALUE = `\\d{1,2}|\\b(?:[ivx]{1,4}|none|no capo|no)${FIELD_END}`;
 const CAPO_UNIT = "(?:st|nd|rd|th)?\\b(?: fret)?";
 const CAPO_PATTERN = new RegExp(`${FIELD_START}${CAPO_LABEL}(${CAPO_VALUE})${CAPO_UNIT}`, "i");
+/** Share text states the sounding key, then the written one: `Key Bb · Capo 3 · G shapes`. */
+const SHAPES_PATTERN = new RegExp(` ?· (${KEY_VALUE}) shapes$`);
 const NO_CAPO_PATTERN = /^\(?no capo\)?$/i;
 const WORD_PATTERN = /[\p{L}\d]/u;
 
@@ -48,11 +50,12 @@ export function readPlainMetadata(line: string): Statement[] | null {
 
 function readKeyAndCapo(text: string): Statement[] | null {
   const statements: Statement[] = [];
-  let remainder = text;
+  const shapeKey = SHAPES_PATTERN.exec(text)?.[1];
+  let remainder = text.replace(SHAPES_PATTERN, "");
 
   const key = KEY_PATTERN.exec(remainder)?.[1];
   if (key && parseKey(key)) {
-    statements.push(createDirective("key", key));
+    statements.push(createDirective("key", shapeKey ?? key));
     remainder = remainder.replace(KEY_PATTERN, "").trim();
   }
   const capo = CAPO_PATTERN.exec(remainder)?.[1];

@@ -3,11 +3,12 @@ import { measureIndent, shiftColumns } from "@/lib/sheets/columns";
 import { splitSegments } from "@/lib/sheets/splitSegments";
 import type { PositionedChord } from "@/lib/sheets/types";
 
+import { expandReferences } from "./expandReferences";
 import { normalizeLines } from "./normalizeLines";
-import { expandReferences, splitInlineDirectives } from "./readDirective";
-import { type LineContext, type ClassifiedLine, readLine } from "./readLine";
+import { splitInlineDirectives } from "./readDirective";
+import { type LineContext, readLine } from "./readLine";
 import { isDivider, readStaves } from "./readStaves";
-import type { Statement } from "./types";
+import type { ClassifiedLine, Statement } from "./types";
 
 const KINDS_WITH_CHORDS = new Set(["lyrics", "chords", "plainChords"]);
 
@@ -25,6 +26,7 @@ function classifyLines(lines: string[]): ClassifiedLine[] {
     hasDirectives: lines.some((line) => line.startsWith("{")),
     isInTabBlock: false,
     isInHeader: true,
+    chordsAbove: null,
     directiveValues: new Map(),
   };
   const classified: ClassifiedLine[] = [];
@@ -32,18 +34,21 @@ function classifyLines(lines: string[]): ClassifiedLine[] {
     const parts = line.includes("{")
       ? splitInlineDirectives(expandReferences(line, context.directiveValues))
       : [line];
-    for (const part of parts) {
-      for (const result of readLine(part, context)) {
-        classified.push(result);
-        updateContext(context, result);
-      }
-    }
+    for (const part of parts) appendLine(classified, part, context);
   }
   return classified;
 }
 
+function appendLine(classified: ClassifiedLine[], line: string, context: LineContext): void {
+  for (const result of readLine(line, context)) {
+    classified.push(result);
+    updateContext(context, result);
+  }
+}
+
 function updateContext(context: LineContext, line: ClassifiedLine): void {
-  if (KINDS_WITH_CHORDS.has(line.kind)) context.isInHeader = false;
+  context.chordsAbove = line.kind === "plainChords" ? line.chords : null;
+  context.isInHeader &&= !KINDS_WITH_CHORDS.has(line.kind);
   if (line.kind !== "directive") return;
   context.directiveValues.set(line.name, line.value);
   if (line.name === "start_of_tab") context.isInTabBlock = true;

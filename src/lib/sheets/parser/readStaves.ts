@@ -10,6 +10,9 @@ const TYPICAL_STRING_PATTERN = /^[A-Ha-h]\|-/;
 const NAMED_STRING_PATTERN = new RegExp(`^ *${STRING_NAME} {0,3}[|:]`);
 const STRING_LABEL_PATTERN = new RegExp(`^ {0,2}${STRING_NAME}? {0,3}[|:]?\\|?`);
 const DASHES_PATTERN = /[-–—─]{2}|\|[-–—─]|\d[-–—─]\|/;
+/** A word that dashes follow, precede or split: `Both--of us`, `-- Solo`, `A----men`. */
+const LEADING_WORD_PATTERN = /^ *(?:[-–—]+ ?|[a-z][-–—]+)?(?![a-h]b|xx)[a-z]{2}/i;
+const FRET_OR_BAR_PATTERN = /[-–—─]\d|\d[-–—─]|\|/;
 const DIVIDER_PATTERN = /^ *[-–—─=_]{4,}$/;
 /** Strings of a staff, most common first. */
 const STRING_COUNTS = [6, 4, 5, 7, 8];
@@ -20,7 +23,8 @@ const MAX_STAFF_LINE_COUNT = 12;
 export function isStaffLine(line: string, isInTabBlock: boolean): boolean {
   if (TYPICAL_STRING_PATTERN.test(line)) return true;
   if (isInTabBlock && NAMED_STRING_PATTERN.test(line)) return true;
-  return STAFF_LINE_PATTERN.test(line) && DASHES_PATTERN.test(line);
+  if (!STAFF_LINE_PATTERN.test(line) || !DASHES_PATTERN.test(line)) return false;
+  return FRET_OR_BAR_PATTERN.test(line) || !LEADING_WORD_PATTERN.test(line);
 }
 
 /** Whether a line is a horizontal rule, such as the underline of a title. */

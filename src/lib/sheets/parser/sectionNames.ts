@@ -1,3 +1,5 @@
+import { REPEAT_COUNT } from "@/lib/sheets/chordTokens";
+
 const MAX_SECTION_NAME_LENGTH = 40;
 
 const CHORUS_WORDS =
@@ -11,14 +13,14 @@ const OTHER_WORDS = [
 const QUALIFIER =
   "(?:(?:repeat|final|last|first|second|third|guitar|bass|piano|\\d\\w{0,2}\\.?) )?";
 const NUMBER = "(?: ?\\d{1,2}[a-c]?| [ivx]{1,4}| one| two| three| four)?";
-const REPEAT_COUNT = "(?: \\(?(?:[x×] ?\\d{1,2}|\\d{1,2} ?[x×])\\)?)?";
+const REMARK = "\\([a-z]{3}[a-z ,]*\\)";
+const SUFFIX = `\\.?(?: \\(?${REPEAT_COUNT}\\)?| ${REMARK})?`;
+const CHORUS_NAME = `${QUALIFIER}(?:${CHORUS_WORDS})${NUMBER}`;
+const SECTION_NAME = `${QUALIFIER}(?:${CHORUS_WORDS}|${OTHER_WORDS})${NUMBER}`;
 
-function createNamePattern(words: string): RegExp {
-  return new RegExp(`^${QUALIFIER}(?:${words})${NUMBER}\\.?${REPEAT_COUNT}$`, "i");
-}
-
-const SECTION_NAME_PATTERN = createNamePattern(`${CHORUS_WORDS}|${OTHER_WORDS}`);
-const CHORUS_NAME_PATTERN = createNamePattern(CHORUS_WORDS);
+const CHORUS_NAME_PATTERN = new RegExp(`^${CHORUS_NAME}${SUFFIX}$`, "i");
+const SECTION_NAME_PATTERN = new RegExp(`^${SECTION_NAME}${SUFFIX}$`, "i");
+const LEADING_NAME_PATTERN = new RegExp(`^${SECTION_NAME}(?= )`, "i");
 
 /** Whether text names a part of a song, such as `Verse 2`, `Guitar solo` or `Refrain x2`. */
 export function isSectionName(text: string): boolean {
@@ -27,4 +29,9 @@ export function isSectionName(text: string): boolean {
 
 export function isChorusName(text: string): boolean {
   return CHORUS_NAME_PATTERN.test(text);
+}
+
+/** Returns the section name that precedes other text: `Solo 2` for `Solo 2 C G`. */
+export function findLeadingSectionName(text: string): string | undefined {
+  return LEADING_NAME_PATTERN.exec(text)?.[0];
 }

@@ -1,4 +1,4 @@
-import type { LineContent } from "@/lib/sheets/types";
+import type { LineContent, PositionedChord } from "@/lib/sheets/types";
 
 export interface Directive {
   kind: "directive";
@@ -19,3 +19,11 @@ export interface SourceComment {
 
 /** A unit of the source text, before sections and metadata are applied. */
 export type Statement = LineContent | Directive | SourceComment;
+
+/** A line whose meaning depends on the lines above and below it. */
+export type PlainLine =
+  | { kind: "plainChords"; chords: PositionedChord[] }
+  | { kind: "plainText"; text: string }
+  | { kind: "staffLine"; text: string };
+
+export type ClassifiedLine = Statement | PlainLine;
