@@ -1,7 +1,8 @@
 import { listChordSymbols, parseSheet } from "@/lib/sheets";
 
-const TAG_PATTERN = /^(?:(?:key|artist|author|tempo|time|tuning|album|copyright) ?:|capo\b)/i;
-const CREDIT_PATTERN = /^by /i;
+const TAG_PATTERN = /^ *(?:(?:key|artist|author|tempo|time|tuning|album|copyright) ?:|capo\b)/i;
+const UNDERLINE_PATTERN = /^ *[-=_]+\n/;
+const CREDIT_PATTERN = /^by:? +/i;
 const SHARE_TITLE_SEPARATOR = " – ";
 /** The title and the artist. */
 const MAX_NAME_LINE_COUNT = 2;
@@ -29,8 +30,8 @@ export function readTitleBlock(
   { isOnSong, hasArtist }: TitleBlockOptions,
 ): TitleBlock | null {
   const lines = text.split("\n");
-  const nameCount = lines.findIndex((line) => line === "" || TAG_PATTERN.test(line));
-  if (nameCount < 1 || nameCount > MAX_NAME_LINE_COUNT) return null;
+  const nameCount = lines.slice(0, MAX_NAME_LINE_COUNT + 1).findIndex(isBlockEnd);
+  if (nameCount < 1) return null;
 
   const names = lines.slice(0, nameCount).map((line) => line.trim());
   if (!names.every(isName)) return null;
@@ -40,10 +41,17 @@ export function readTitleBlock(
   if (hasArtist) return { title: firstLine, artist: null, remainder: lines.slice(1).join("\n") };
 
   const remainder = lines.slice(nameCount).join("\n");
-  if (secondLine)
+  if (secondLine) {
     return { title: firstLine, artist: secondLine.replace(CREDIT_PATTERN, ""), remainder };
+  }
   const [title = "", ...artistParts] = firstLine.split(SHARE_TITLE_SEPARATOR);
   return { title, artist: artistParts.join(SHARE_TITLE_SEPARATOR) || null, remainder };
+}
+
+/** A tag, a heading, or a line that is not displayed: a blank, an underline, `Key G`. */
+function isBlockEnd(line: string): boolean {
+  const content = parseSheet(line).lines[0]?.content;
+  return TAG_PATTERN.test(line) || !content || content.kind === "heading";
 }
 
 /**
@@ -56,12 +64,14 @@ function isName(line: string): boolean {
   return content?.kind === "lyrics" && content.segments[0]?.text === line;
 }
 
-/** Whether lines begin with a tag, or with a paragraph that has a heading, chords or a staff. */
+/** Whether lines begin with a tag, or with a paragraph with a key, a heading, chords or a staff. */
 function isSongStart(lines: string[]): boolean {
-  const [paragraph = ""] = lines.join("\n").trimStart().split("\n\n", 1);
+  const text = lines.join("\n").replace(UNDERLINE_PATTERN, "").trimStart();
+  const [paragraph = ""] = text.split("\n\n", 1);
   if (TAG_PATTERN.test(paragraph)) return true;
   const sheet = parseSheet(paragraph);
   return (
+    sheet.metadata.key !== null ||
     sheet.hasTabs ||
     sheet.lines[0]?.content.kind === "heading" ||
     listChordSymbols(sheet).length > 0

@@ -9,7 +9,10 @@ test.each([
   ["OnSong", "a.onsong", "Weir\nThe Herons\nKey: [G]\n\n[G]slate roofs"],
   ["labelled text", "a.txt", "Title: Weir\nArtist: The Herons\nKey: G\n\n[G]slate roofs"],
   ["text with a credit", "a.txt", "\nWeir\nby The Herons\n\nKey: G\n[G]slate roofs"],
-  ["shared text", "a.txt", "Weir – The Herons\nKey: G\n\n[G]slate roofs"],
+  ["shared text", "a.txt", "Weir – The Herons\nKey G\n\n[G]slate roofs"],
+  ["one line of directives", "a.cho", "{t: Weir}{st: The Herons} {key: G}\n[G]slate roofs"],
+  ["centered text", "a.txt", "    Weir\n  The Herons\n    Key: G\n\n[G]slate roofs"],
+  ["text with a labelled credit", "a.txt", "Weir\nBy: The Herons\nKey of G\n\n[G]slate roofs"],
 ])("%s gives its title, artist and key", (_format, fileName, text) => {
   expect(readSongs(text, fileName)).toEqual([WEIR]);
 });
@@ -29,6 +32,10 @@ test.each([
   "slate roofs\nwet streets\n\nlate trams\nlow clouds",
 ])("the first verse of %j is not taken for a title", (body) => {
   expect(readSongs(body)).toMatchObject([{ title: "song", body }]);
+});
+
+test.each(["====\n", "No capo", "[Verse]"])("a line directly above %j is the title", (line) => {
+  expect(readSongs(`Weir\n${line}\n[G]slate roofs`)).toMatchObject([{ title: "Weir" }]);
 });
 
 test("a lyric that looks like a field stays in the body", () => {
@@ -51,14 +58,20 @@ test("{new_song} splits a file, and empty parts are skipped", () => {
 });
 
 describe("encodings", () => {
-  const text = "{title: Été}\n[C]Le café est fermé, la fenêtre est ouverte sur la rivière";
+  const body = "[C]Le café est fermé, la fenêtre est ouverte sur la rivière";
+  const text = `{title: Été}\n${body}`;
 
   test.each([
     ["UTF-8 with a byte order mark", Buffer.from(`\ufeff${text}`)],
     ["UTF-16", Buffer.from(`\ufeff${text}`, "utf16le")],
     ["Latin-1", Buffer.from(text, "latin1")],
   ])("%s is decoded", (_name, bytes) => {
-    expect(readSongFile("a.cho", bytes).songs).toEqual(readSongs(text));
+    expect(readSongFile("a.cho", bytes).songs).toMatchObject([{ title: "Été", body }]);
+  });
+
+  test("UTF-8 with one accent is not taken for Latin-1", () => {
+    const englishBody = "the wind and the rain in the café and the other thing that is there";
+    expect(readSongs(`{t: The}\n${englishBody}`)).toMatchObject([{ body: englishBody }]);
   });
 });
 
@@ -78,9 +91,4 @@ test.each([
     status: "refused",
     refusal,
   });
-});
-
-test("UTF-8 with one accent is not taken for Latin-1", () => {
-  const body = "the wind and the rain in the café and the other thing that is there";
-  expect(readSongs(`{t: The}\n${body}`)).toMatchObject([{ body }]);
 });

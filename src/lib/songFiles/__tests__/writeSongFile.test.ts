@@ -30,6 +30,18 @@ test("chords above lyrics, headings, capo and staves become ChordPro", () => {
   ]);
 });
 
+test("a bracketed remark in a chord line becomes an annotation in parentheses", () => {
+  const song = createSong({ body: "G     [x2]\nslate roofs" });
+  expect(writeSongFile(song).text).toBe("{title: Weir}\n\n[G]slate [*(x2)]roofs\n");
+});
+
+test("a heading with a colon reads back as one heading", () => {
+  const [{ body }] = exportAndImport(createSong({ body: "[Verse 1: Ada]" }));
+  expect(parseSheet(body).lines).toMatchObject([
+    { content: { kind: "heading", text: "Verse 1: Ada" } },
+  ]);
+});
+
 test("the song's fields replace those in its body", () => {
   const song = createSong({ key: "A", body: "{title: Draft}\nKey: G\n[A]slate" });
   expect(writeSongFile(song).text).toBe("{title: Weir}\n{key: A}\n\n[A]slate\n");
