@@ -29,9 +29,11 @@ interface CardRowProps {
 /** One row of a virtualized list whose rows together look like a `Card`. */
 export function CardRow({ index, rowCount, children }: CardRowProps): ReactElement {
   const styles = useStyles();
+  const isFirst = index === 0;
+  const isLast = index === rowCount - 1;
   return (
     <View
-      style={[styles.surface, index === 0 && styles.top, index === rowCount - 1 && styles.bottom]}
+      style={[styles.surface, isFirst && styles.top, isLast && [styles.bottom, styles.lastRow]]}
     >
       {children}
     </View>
@@ -45,13 +47,15 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.separator,
     borderCurve: "continuous",
     borderWidth: BORDER_WIDTH,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
   },
-  top: {
-    borderTopWidth: BORDER_WIDTH,
-    borderTopLeftRadius: RADII.lg,
-    borderTopRightRadius: RADII.lg,
+  top: { borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
+  bottom: {
+    borderBottomWidth: BORDER_WIDTH,
+    borderBottomLeftRadius: RADII.lg,
+    borderBottomRightRadius: RADII.lg,
   },
-  bottom: { borderBottomLeftRadius: RADII.lg, borderBottomRightRadius: RADII.lg },
+  // All rows then have one height. FlashList ignores a difference of one pixel and leaves a gap.
+  lastRow: { marginBottom: -BORDER_WIDTH },
   separated: { borderTopWidth: BORDER_WIDTH, borderColor: colors.separator },
 }));
