@@ -16,11 +16,11 @@ const SWIPE_START_OFFSET = 8;
 /** In points. Never reached, so that a swipe to the right is left to the tab pager. */
 const UNREACHABLE_DRAG_OFFSET = 10_000;
 
-type SwipeTouchableProps = Pick<TouchableProps, "cancelable" | "disabled">;
+type SwipeTouchableProps = Pick<TouchableProps, "cancelable" | "disabled" | "dimsWhenDisabled">;
 
 const SwipeTouchableContext = createContext<SwipeTouchableProps>({});
 
-/** Props for a `Touchable` inside `SwipeToRemove`: a swipe is neither a press nor a page turn. */
+/** Props for a `Touchable` inside `SwipeToRemove`: a swipe neither presses it nor changes the tab. */
 export function useSwipeTouchableProps(): SwipeTouchableProps {
   return use(SwipeTouchableContext);
 }
@@ -67,7 +67,9 @@ export function SwipeToRemove({ label, onRemove, children }: SwipeToRemoveProps)
       onSwipeableClose={() => setIsSwiping(false)}
       childrenContainerStyle={styles.row}
     >
-      <SwipeTouchableContext value={{ cancelable: false, disabled: isSwiping }}>
+      <SwipeTouchableContext
+        value={{ cancelable: false, disabled: isSwiping, dimsWhenDisabled: false }}
+      >
         {children}
       </SwipeTouchableContext>
     </Swipeable>
