@@ -1,6 +1,14 @@
+import { test } from "@playwright/test";
+
 import { findButton, findSongRow, searchSongs } from "../support/actions";
-import { expect, preparePage, test } from "../support/app";
+import { expect, preparePage, startApp } from "../support/app";
 import { captureState } from "../support/capture";
+
+// Not the app's fixture, which fails on the errors that these states log.
+test.beforeEach(async ({ page }) => {
+  await preparePage(page);
+  await startApp(page);
+});
 
 test("the songbook cannot be opened", async ({ page }) => {
   // The first page holds the lock on the database file.

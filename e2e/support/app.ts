@@ -1,4 +1,4 @@
-import { expect, test as baseTest, type Page } from "@playwright/test";
+import { expect, test as baseTest, type ConsoleMessage, type Page } from "@playwright/test";
 
 import { setViewport } from "./viewport";
 
@@ -23,15 +23,25 @@ export async function preparePage(page: Page) {
   await page.routeWebSocket(/\/(hot|message)$/, () => {});
 }
 
-/** Each test starts on a fresh install, and fails on an uncaught error. */
+/** Chromium's own messages, such as one for a failed request, have no arguments. */
+function isAppWarning(message: ConsoleMessage) {
+  return ["warning", "error"].includes(message.type()) && message.args().length > 0;
+}
+
+/** Each test starts on a fresh install, and fails on an uncaught error or a console warning. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
-    const uncaughtErrors: Error[] = [];
-    page.on("pageerror", (error) => uncaughtErrors.push(error));
+    const problems: string[] = [];
+    page.on("pageerror", (error) => problems.push(error.stack));
+    page.on("console", (message) => {
+      if (isAppWarning(message)) {
+        problems.push(message.text());
+      }
+    });
     await preparePage(page);
     await startApp(page);
     await runTest(page);
-    expect(uncaughtErrors).toEqual([]);
+    expect(problems).toEqual([]);
   },
 });
 
