@@ -1,31 +1,51 @@
-import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { renderAsync, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
+import type { Song } from "@/lib/songs";
+import { openDatabase, type Database } from "@/storage/database";
+import { DEFAULT_SETTINGS, saveSettings, type Settings } from "@/storage/settings";
 
+import { openSong, openTab } from "./actions";
 import { createFakeServices } from "./fakeServices";
+import { GUEST_FILE_NAME } from "./guestDatabase";
+import { buildSong } from "./songs";
 
-/** Starts the whole app. To restart it, unmount it and pass the same `services` again. */
+/** Starts the whole app. */
 export async function renderApp(services = createFakeServices()) {
-  render(<App services={services} />);
+  await renderAsync(<App services={services} />);
   await screen.findByRole("heading", { name: "Fretleaf" });
   return services;
 }
 
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+/** Unmounts the app and starts it on `services`, which hold all that it stored. */
+export async function restartApp(services) {
+  await screen.unmountAsync();
+  await renderApp(services);
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
+/** Starts the app with `settings` stored, and opens the catalog song "Low Tide". */
+export async function renderSheet(song: Partial<Song> = {}, settings: Partial<Settings> = {}) {
+  const services = createFakeServices([buildSong("Low Tide", song)]);
+  await saveSettings(services.keyValueStore, { ...DEFAULT_SETTINGS, ...settings });
+  await renderApp(services);
+  await openSong("Low Tide");
+  return services;
 }
 
-export async function searchSongs(query: string) {
-  await userEvent.paste(screen.getByLabelText("Search songs"), query);
+/** Stores records with `seedDatabase`, then starts the app and opens the tab `tabName`. */
+export async function renderSongbook(
+  tabName: string,
+  seedDatabase: (database: Database) => Promise<unknown>,
+  services = createFakeServices(),
+) {
+  await seedDatabase(await openDatabase(services, GUEST_FILE_NAME));
+  await renderApp(services);
+  await openTab(tabName);
+  return services;
 }
 
-/** Searches for `title` from the Search tab and opens its sheet. */
-export async function openSong(title: string) {
-  await searchSongs(title);
-  await pressButton(new RegExp(`^${title},`));
-  await screen.findByRole("heading", { name: title });
+export async function renderMySongs() {
+  const services = await renderApp();
+  await openTab("My Songs");
+  return services;
 }

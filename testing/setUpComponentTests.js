@@ -37,3 +37,16 @@ beforeAll(() => require("sql.js")());
 
 // Not enabled globally, because React's scheduler must capture the real timers on import.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
+
+// A test fails if it logs a warning or an error.
+beforeEach(() => {
+  jest.spyOn(console, "warn").mockClear();
+  jest.spyOn(console, "error").mockClear();
+});
+
+afterEach(() => {
+  const [firstCall] = [...console.warn.mock.calls, ...console.error.mock.calls];
+  if (firstCall) {
+    throw new Error(`Unexpected console output: ${firstCall[0]}`);
+  }
+});

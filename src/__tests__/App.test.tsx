@@ -1,26 +1,27 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, renderAsync, screen } from "@testing-library/react-native";
+import { openSong, pressButton } from "@testing/actions";
 import { createFakeServices } from "@testing/fakeServices";
-import { openSong, pressButton, renderApp } from "@testing/renderApp";
+import { renderApp, restartApp } from "@testing/renderApp";
 import { buildSong } from "@testing/songs";
 
 import { App } from "../App";
 
-function renderWithLockedDatabase() {
+async function renderWithLockedDatabase() {
   const services = createFakeServices();
   const openSqlConnection = jest
     .fn(services.openSqlConnection)
     .mockRejectedValueOnce(new Error("database is locked"));
-  render(<App services={{ ...services, openSqlConnection }} />);
+  await renderAsync(<App services={{ ...services, openSqlConnection }} />);
 }
 
 test("a songbook that cannot be opened shows an error", async () => {
-  renderWithLockedDatabase();
+  await renderWithLockedDatabase();
 
   expect(await screen.findByText("Couldn’t open your songbook")).toBeOnTheScreen();
 });
 
 test("opening the songbook can be tried again", async () => {
-  renderWithLockedDatabase();
+  await renderWithLockedDatabase();
 
   await pressButton("Try again");
 
@@ -31,16 +32,14 @@ test("a setting survives a restart", async () => {
   const services = await renderApp();
   await pressButton("Settings");
   fireEvent(screen.getByLabelText("Stop when I stop playing"), "valueChange", true);
-  await screen.unmountAsync();
 
-  await renderApp(services);
+  await restartApp(services);
   await pressButton("Settings");
 
   expect(screen.getByText("After silence of")).toBeOnTheScreen();
 });
 
 test("a screen that crashes leads back to the first screen", async () => {
-  const errorLog = jest.spyOn(console, "error").mockImplementation(() => {});
   const services = await renderApp(
     createFakeServices([buildSong("Low Tide", { videoId: "abcdefghijk" })]),
   );
@@ -48,10 +47,12 @@ test("a screen that crashes leads back to the first screen", async () => {
     throw new Error("render failed");
   });
   await openSong("Low Tide");
-  await pressButton(/video/i);
+  // React logs the error that a boundary catches.
+  console.error.mockImplementationOnce(() => {});
+  await pressButton("Video");
+  console.error.mockClear();
 
   await pressButton("Back to Fretleaf");
 
   expect(await screen.findByRole("heading", { name: "Fretleaf" })).toBeOnTheScreen();
-  errorLog.mockRestore();
 });

@@ -3,6 +3,7 @@ import {
   useQuery,
   type QueryClient,
   type QueryFilters,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -30,9 +31,14 @@ export function useDatabase(): Database {
   return useRequiredContext(DatabaseContext, "DatabaseContext");
 }
 
+/** Each account has its own file, and must never see another's cached results. */
+export function buildDatabaseQueryKey({ fileName }: Database, queryKey: QueryKey): QueryKey {
+  return [fileName, ...queryKey];
+}
+
 interface DatabaseQueryOptions<Result> extends Pick<
   UseQueryOptions<Result>,
-  "queryKey" | "enabled" | "placeholderData" | "gcTime"
+  "queryKey" | "placeholderData"
 > {
   /** The query runs again whenever a record of one of these types changes. */
   recordTypes: QueryDependencies;
@@ -43,17 +49,24 @@ export function useDatabaseQuery<Result>({
   queryKey,
   recordTypes,
   read,
-  ...queryOptions
+  placeholderData,
 }: DatabaseQueryOptions<Result>): UseQueryResult<Result> {
   const database = useDatabase();
   return useQuery({
-    ...queryOptions,
-    // Each account has its own file, and must never see another's cached results.
-    queryKey: [database.fileName, ...queryKey],
+    queryKey: buildDatabaseQueryKey(database, queryKey),
     queryFn: () => read(database),
+    placeholderData,
     meta: { recordTypes },
     staleTime: Infinity,
+    // An unobserved query is not refreshed, so its next observer would first get an outdated result.
+    gcTime: 0,
   });
+}
+
+/** Returns the function that runs the failed ones of `queries` again, or null if none has failed. */
+export function createQueryRetry(queries: UseQueryResult[]): (() => void) | null {
+  const failedQueries = queries.filter((query) => query.isError);
+  return failedQueries.length > 0 ? () => failedQueries.forEach((query) => query.refetch()) : null;
 }
 
 export type DatabaseMutation<Input = void, Result = void> = UseMutationResult<Result, Error, Input>;

@@ -30,8 +30,6 @@ export function useFavorites(options: FavoriteListOptions): UseQueryResult<Favor
     recordTypes: ["favorites", "categories"],
     read: (database) => listFavorites(database, options),
     placeholderData: keepPreviousData,
-    // An unused view is not refreshed, so its cached rows would flash outdated on a return to it.
-    gcTime: 0,
   });
 }
 
@@ -56,6 +54,17 @@ export function useSavedSongRefs(songRefs: string[]): string[] {
     placeholderData: keepPreviousData,
   });
   return query.data ?? [];
+}
+
+export function useIsFavorite(songRef: string): UseQueryResult<boolean> {
+  return useDatabaseQuery({
+    queryKey: ["isFavorite", songRef],
+    recordTypes: ["favorites"],
+    async read(database) {
+      const savedSongRefs = await listSavedSongRefs(database, [songRef]);
+      return savedSongRefs.length > 0;
+    },
+  });
 }
 
 export function useAddFavorite(): (song: Song) => void {

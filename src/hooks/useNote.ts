@@ -28,6 +28,5 @@ export function useInitialNoteDraft(songRef: string): UseQueryResult<NoteDraft |
     queryKey: ["initialNoteDraft", songRef],
     recordTypes: [],
     read: () => draftStore.readDraft(),
-    gcTime: 0,
   });
 }

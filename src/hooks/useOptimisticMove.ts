@@ -3,7 +3,7 @@ import { useQueryClient, type QueryFilters } from "@tanstack/react-query";
 import type { Database } from "@/storage/database";
 import { applyMove, type Move } from "@/storage/ordering";
 
-import { useDatabaseMutation } from "./useDatabase";
+import { buildDatabaseQueryKey, useDatabaseMutation } from "./useDatabase";
 
 /**
  * Returns the function that reorders the list query `queryName` at once and then stores the move.
@@ -16,7 +16,8 @@ export function useOptimisticMove(
   const queryClient = useQueryClient();
 
   return useDatabaseMutation(async (database, move: Move) => {
-    const filters: QueryFilters = { queryKey: [database.fileName, queryName], type: "active" };
+    const queryKey = buildDatabaseQueryKey(database, [queryName]);
+    const filters: QueryFilters = { queryKey, type: "active" };
     await queryClient.cancelQueries(filters);
     queryClient.setQueriesData<{ id: string }[]>(
       filters,

@@ -10,17 +10,18 @@ import {
 } from "@/storage/songDrafts";
 
 import {
+  buildDatabaseQueryKey,
   useDatabase,
   useDatabaseMutation,
   useDatabaseQuery,
   type DatabaseMutation,
 } from "./useDatabase";
 
-const DRAFT_LIST_KEY = "songDrafts";
+const LIST_QUERY_NAME = "songDrafts";
 
 export function useSongDrafts(): UseQueryResult<SongDraftSummary[]> {
   return useDatabaseQuery({
-    queryKey: [DRAFT_LIST_KEY],
+    queryKey: [LIST_QUERY_NAME],
     // Saving or deleting a song deletes its draft.
     recordTypes: ["userSongs"],
     read: listSongDrafts,
@@ -33,15 +34,14 @@ export function useInitialSongDraft(id: string): UseQueryResult<SongDraft | null
     queryKey: ["initialSongDraft", id],
     recordTypes: [],
     read: (database) => getSongDraft(database, id),
-    gcTime: 0,
   });
 }
 
 /** A draft has no record type, so its writes refresh no query by themselves. */
 function useRefreshSongDrafts(): () => void {
   const queryClient = useQueryClient();
-  const { fileName } = useDatabase();
-  return () => void queryClient.invalidateQueries({ queryKey: [fileName, DRAFT_LIST_KEY] });
+  const queryKey = buildDatabaseQueryKey(useDatabase(), [LIST_QUERY_NAME]);
+  return () => void queryClient.invalidateQueries({ queryKey });
 }
 
 export function useWriteSongDraft(): DatabaseMutation<SongDraft> {

@@ -7,7 +7,12 @@ import {
   type SongPrefs,
 } from "@/storage/songPrefs";
 
-import { useDatabase, useDatabaseMutation, useDatabaseQuery } from "./useDatabase";
+import {
+  buildDatabaseQueryKey,
+  useDatabase,
+  useDatabaseMutation,
+  useDatabaseQuery,
+} from "./useDatabase";
 
 const QUERY_NAME = "songPrefs";
 
@@ -27,7 +32,7 @@ export function useSongPrefs(songRef: string): UseQueryResult<SongPrefs> {
 /** Updates the cached prefs before the write, so that each quick press builds on the last. */
 export function useUpdateSongPrefs(songRef: string): UpdateSongPrefs {
   const queryClient = useQueryClient();
-  const queryKey = [useDatabase().fileName, QUERY_NAME, songRef];
+  const queryKey = buildDatabaseQueryKey(useDatabase(), [QUERY_NAME, songRef]);
   const { mutate } = useDatabaseMutation((database, changes: PrefsChanges) =>
     updateSongPrefs(database, songRef, changes),
   );

@@ -14,12 +14,10 @@ export function useUserSongs(filterText: string): UseQueryResult<UserSongSummary
   });
 }
 
-/** Not cached after unmounting, so that an edit never starts from an outdated version. */
 export function useUserSong(id: string): UseQueryResult<Song | null> {
   return useDatabaseQuery({
     queryKey: ["userSong", id],
     recordTypes: ["userSongs"],
     read: (database) => getUserSong(database, id),
-    gcTime: 0,
   });
 }

@@ -34,7 +34,7 @@ export function VariationPager({
   const [initialIndex] = useState(index);
   const total = variations.length;
 
-  function turnPage(step: 1 | -1): void {
+  function changePage(step: 1 | -1): void {
     const newIndex = (index + step + total) % total;
     playSelectionHaptic();
     onIndexChange(newIndex);
@@ -62,7 +62,7 @@ export function VariationPager({
         <RoundButton
           icon={ChevronLeft}
           accessibilityLabel={t("previousVariation")}
-          onPress={() => turnPage(-1)}
+          onPress={() => changePage(-1)}
         />
         <View accessible aria-live="polite" style={styles.texts}>
           <Text variant="bodyStrong" align="center">
@@ -75,7 +75,7 @@ export function VariationPager({
         <RoundButton
           icon={ChevronRight}
           accessibilityLabel={t("nextVariation")}
-          onPress={() => turnPage(1)}
+          onPress={() => changePage(1)}
         />
       </View>
     </View>

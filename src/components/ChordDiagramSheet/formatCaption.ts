@@ -4,10 +4,14 @@ import { formatTuningName, formatVariationCaption } from "@/components/ChordDiag
 import type { InstrumentSetup, Variation } from "@/lib/diagrams";
 
 /** Such as "Barre at fret 2 · Drop D tuning · Without G". */
-export function formatCaption(variation: Variation, setup: InstrumentSetup): string {
+export function formatCaption(
+  variation: Variation,
+  setup: InstrumentSetup,
+  notice: string | null,
+): string {
   const omittedNotes = variation.voicing.omittedTones.map((tone) => tone.note).join(", ");
   const omission = omittedNotes && t("diagrams:omittedNotes", { notes: omittedNotes });
-  return [formatVariationCaption(variation), formatTuningName(setup), omission]
+  return [formatVariationCaption(variation), formatTuningName(setup), omission, notice]
     .filter(Boolean)
     .join(" · ");
 }

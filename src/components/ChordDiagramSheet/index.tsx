@@ -20,16 +20,20 @@ import { VariationPager } from "./VariationPager";
 
 interface ChordDiagramSheetProps {
   symbol: string;
+  /** What `symbol` sounds as under the song's capo. The piano has no capo, so it shows this. */
+  soundingSymbol?: string;
   initialInstrument: Instrument;
   /** Memoize it: the voicings are looked up again whenever it changes. */
   song?: SongVoicings;
   /** With it, the sheet offers to pin a variation. */
   onPinsChange?: (pins: PinnedVoicing[]) => void;
-  onClose: () => void;
+  /** Receives the instrument that was on screen. */
+  onClose: (instrument: Instrument) => void;
 }
 
 export function ChordDiagramSheet({
-  symbol,
+  symbol: shapeSymbol,
+  soundingSymbol = shapeSymbol,
   initialInstrument,
   song,
   onPinsChange,
@@ -39,6 +43,7 @@ export function ChordDiagramSheet({
   const { hasTwoColumns, sheetWidth, diagramSize } = useDiagramSheetLayout();
   const [instrument, setInstrument] = useState(initialInstrument);
   const [pageIndexes, setPageIndexes] = useState<Partial<Record<Instrument, number>>>({});
+  const symbol = instrument === "piano" ? soundingSymbol : shapeSymbol;
   const setup = useInstrumentSetup(instrument);
   const chordVariations = useChordVariations(symbol, instrument, song);
   const playChord = usePlayChord(instrument);
@@ -49,6 +54,7 @@ export function ChordDiagramSheet({
     : 0;
   const pageIndex = pageIndexes[instrument] ?? preferredIndex;
   const variation = variations[pageIndex];
+  const capoNotice = symbol === shapeSymbol ? null : t("soundingChord", { shapeSymbol });
   const isPinned = variation === chordVariations?.pinnedVariation;
 
   function showPage(index: number): void {
@@ -56,7 +62,7 @@ export function ChordDiagramSheet({
   }
 
   function togglePin(): void {
-    // Without this, removing the pin would turn back to the first variation.
+    // Without this, removing the pin would reset the pager to the first variation.
     showPage(pageIndex);
     onPinsChange?.(replacePin(song?.pins ?? [], symbol, setup, isPinned ? undefined : variation));
   }
@@ -78,7 +84,7 @@ export function ChordDiagramSheet({
         )
       }
       maxWidth={sheetWidth}
-      onClose={onClose}
+      onClose={() => onClose(instrument)}
     >
       {!(hasTwoColumns && variation) && instrumentSwitch}
       {chordVariations && variation ? (
@@ -88,7 +94,7 @@ export function ChordDiagramSheet({
               key={instrument}
               variations={variations}
               index={pageIndex}
-              caption={formatCaption(variation, setup)}
+              caption={formatCaption(variation, setup, capoNotice)}
               size={diagramSize}
               onIndexChange={showPage}
             />

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListProps, type ListRenderItem } from "@shopify/flash-list";
+import type { FlashListProps, ListRenderItem } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState, type ReactElement, type RefObject } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useContentPadding, usePageWidth } from "@/components/ui";
+import { PageList, useContentPadding, usePageWidth } from "@/components/ui";
 import { layoutSheet, type Sheet, type SheetRow } from "@/lib/sheets";
 import { PAGE_MARGIN } from "@/themes";
 
@@ -16,9 +16,6 @@ export type { SheetList };
 
 /** Fills a tablet at the smallest font size. The other rows are laid out after the first paint. */
 const INITIAL_ROW_COUNT = 80;
-
-/** The list's own offset corrections would compete with autoscroll. */
-const NO_OFFSET_CORRECTION = { disabled: true };
 
 export type SheetScrollProps = Pick<
   FlashListProps<SheetRow>,
@@ -82,7 +79,7 @@ export function SheetBody({
       style={styles.body}
       onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
     >
-      <FlashList
+      <PageList
         {...scrollProps}
         ref={listRef}
         data={rows}
@@ -90,7 +87,6 @@ export function SheetBody({
         getItemType={getRowType}
         CellRendererComponent={RowCell}
         renderScrollComponent={PinchScrollView}
-        maintainVisibleContentPosition={NO_OFFSET_CORRECTION}
         ListHeaderComponent={header}
         contentContainerStyle={{ paddingBottom: paddingBottom + bottomInset }}
         onLoad={() => setMaxRowCount(Infinity)}

@@ -2,9 +2,17 @@ import CircleX from "lucide-react-native/icons/circle-x";
 import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { ActivityIndicator, TextInput, View } from "react-native";
 
-import { CONTROL_HEIGHTS, createStylesHook, FONTS, RADII, SPACING, TEXT_VARIANTS } from "@/themes";
+import {
+  CONTROL_HEIGHTS,
+  createStylesHook,
+  FONTS,
+  RADII,
+  SPACING,
+  TEXT_VARIANTS,
+  useTheme,
+} from "@/themes";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -16,16 +24,22 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   onSubmitEditing?: () => void;
+  isBusy?: boolean;
 }
 
-export function SearchField(props: SearchFieldProps): ReactElement {
+export function SearchField({ isBusy = false, ...props }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const textInputProps = useTextInputProps();
 
   return (
     <View style={styles.field}>
-      <Icon icon={Search} color="labelSecondary" />
+      {isBusy ? (
+        <ActivityIndicator accessibilityLabel={t("searching")} color={colors.labelSecondary} />
+      ) : (
+        <Icon icon={Search} color="labelSecondary" />
+      )}
       <TextInput
         role="searchbox"
         autoCapitalize="none"

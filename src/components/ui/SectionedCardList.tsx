@@ -1,8 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 
 import { CardRow } from "./Card";
-import { useContentPadding } from "./Screen";
+import { PageList } from "./PageList";
 import { SectionLabel } from "./SectionLabel";
 
 export interface CardSection<Item> {
@@ -43,8 +42,6 @@ export function SectionedCardList<Item>({
   action,
   footer,
 }: SectionedCardListProps<Item>): ReactElement {
-  const contentPadding = useContentPadding();
-
   function renderRow(row: ListRow<Item>, rowIndex: number): ReactElement {
     if (row.type === "label") {
       return <SectionLabel label={row.label}>{rowIndex === 0 && action}</SectionLabel>;
@@ -57,16 +54,11 @@ export function SectionedCardList<Item>({
   }
 
   return (
-    <FlashList
+    <PageList
       data={sections.flatMap((section) => flattenSection(section, getItemKey))}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={({ item, index }) => renderRow(item, index)}
-      // The default would scroll rows that are added at the top out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentPadding}
       ListFooterComponent={footer}
     />
   );

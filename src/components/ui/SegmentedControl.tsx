@@ -2,7 +2,14 @@ import NativeSegmentedControl from "@react-native-segmented-control/segmented-co
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { CONTROL_HEIGHTS, RADII, INLINE_CONTROL_WIDTH, TEXT_VARIANTS, useTheme } from "@/themes";
+import {
+  CONTROL_HEIGHTS,
+  INLINE_CONTROL_WIDTH,
+  MIN_TOUCH_TARGET,
+  RADII,
+  TEXT_VARIANTS,
+  useTheme,
+} from "@/themes";
 
 import { playSelectionHaptic } from "./haptics";
 
@@ -53,13 +60,20 @@ export function SegmentedControl<Value>({
       fontStyle={fontStyle}
       activeFontStyle={fontStyle}
       sliderStyle={styles.selection}
+      tabStyle={styles.segment}
       style={[styles.control, isInline && styles.inline]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  control: { height: CONTROL_HEIGHTS.compact, borderRadius: CONTROL_HEIGHTS.compact / 2 },
+  control: {
+    height: CONTROL_HEIGHTS.compact,
+    borderRadius: CONTROL_HEIGHTS.compact / 2,
+    overflow: "visible",
+  },
+  // The library has no hit slop, so a segment's touch target overflows the control instead.
+  segment: { height: MIN_TOUCH_TARGET },
   inline: { width: INLINE_CONTROL_WIDTH },
   selection: { borderRadius: RADII.pill },
 });

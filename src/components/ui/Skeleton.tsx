@@ -1,48 +1,51 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type DimensionValue } from "react-native";
+import { View, type DimensionValue, type StyleProp, type ViewStyle } from "react-native";
+import Animated, { type CSSAnimationProperties } from "react-native-reanimated";
 
-import { createStylesHook, PAGE_MARGIN, RADII, SPACING, TILE_SIZES } from "@/themes";
+import { createStylesHook, PAGE_MARGIN, RADII, SPACING } from "@/themes";
 
-import { Card } from "./Card";
+/** Most reads finish within the delay, and their skeleton would only flicker. */
+const DELAYED_FADE_IN: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDelay: "150ms",
+  animationDuration: "150ms",
+  animationFillMode: "backwards",
+};
 
-const TITLE_WIDTHS = ["62%", "48%", "70%", "40%", "56%", "66%"] as const;
+interface SkeletonProps {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Fills a screen whose content is loading. */
+export function Skeleton({ children, style }: SkeletonProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      accessibilityLabel={t("loading")}
+      style={[styles.skeleton, DELAYED_FADE_IN, style]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
 
 interface SkeletonBarProps {
   width: DimensionValue;
   height?: number;
 }
 
-/** Stands in for a line of text that is loading. */
+/** The placeholder of one line of text. */
 export function SkeletonBar({ width, height = SPACING.md }: SkeletonBarProps): ReactElement {
   const styles = useStyles();
   return <View style={[styles.bar, { width, height }]} />;
 }
 
-/** Stands in for a list of songs that is loading. */
-export function SkeletonRows(): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View accessible role="progressbar" accessibilityLabel={t("loading")} style={styles.list}>
-      <Card>
-        {TITLE_WIDTHS.map((width) => (
-          <View key={width} style={styles.row}>
-            <SkeletonBar width={TILE_SIZES.regular} height={TILE_SIZES.regular} />
-            <View style={styles.lines}>
-              <SkeletonBar width={width} />
-              <SkeletonBar width="32%" />
-            </View>
-          </View>
-        ))}
-      </Card>
-    </View>
-  );
-}
-
 const useStyles = createStylesHook((colors) => ({
+  skeleton: { flex: 1, overflow: "hidden", padding: PAGE_MARGIN },
   bar: { borderRadius: RADII.md, backgroundColor: colors.controlFill },
-  list: { flex: 1, overflow: "hidden", padding: PAGE_MARGIN },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
-  lines: { flex: 1, gap: SPACING.sm },
 }));

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,10 +10,10 @@ import {
   Chip,
   ChipRow,
   EmptyState,
+  PageList,
   Screen,
   SearchField,
   TitleBar,
-  useContentPadding,
 } from "@/components/ui";
 import { useSettings } from "@/hooks/useSettings";
 import type { ScreenProps } from "@/navigation/routes";
@@ -25,7 +24,6 @@ import { listMatchingSymbols, listRootSymbols, ROOTS } from "./chordLibrary";
 
 export function ChordsScreen({ navigation }: ScreenProps<"Chords">): ReactElement {
   const { t } = useTranslation("diagrams");
-  const contentPadding = useContentPadding();
   const [instrument, setInstrument] = useState(useSettings().instrument);
   const [selectedRoot, setSelectedRoot] = useState<string>(ROOTS[0]);
   const [text, setText] = useState("");
@@ -64,11 +62,8 @@ export function ChordsScreen({ navigation }: ScreenProps<"Chords">): ReactElemen
         </ChipRow>
       </View>
       {symbols.length > 0 ? (
-        <FlashList
+        <PageList
           data={symbols}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={contentPadding}
           renderItem={({ item }) => (
             <ChordCard symbol={item} instrument={instrument} onPress={() => setOpenSymbol(item)} />
           )}

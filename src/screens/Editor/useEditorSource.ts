@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { createQueryRetry } from "@/hooks/useDatabase";
 import { useServices } from "@/hooks/useServices";
 import { useInitialSongDraft } from "@/hooks/useSongDraft";
 import { useUserSong } from "@/hooks/useUserSongs";
@@ -29,8 +30,8 @@ export function useEditorSource({
   const restoredDraft = draftQuery.data;
 
   if (song === undefined || restoredDraft === undefined) {
-    const failedQuery = [songQuery, draftQuery].find((query) => query.isError);
-    return failedQuery ? { status: "failed", retry: failedQuery.refetch } : { status: "loading" };
+    const retry = createQueryRetry([songQuery, draftQuery]);
+    return retry ? { status: "failed", retry } : { status: "loading" };
   }
   if (!isEditable && (song || restoredDraft)) {
     setIsEditable(true);

@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import CircleArrowDown from "lucide-react-native/icons/circle-arrow-down";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import { SongRow } from "@/components/SongRow";
 import { Icon, playSelectionHaptic } from "@/components/ui";
+import { useOpenSong } from "@/hooks/useOpenSong";
 import type { FavoriteSummary } from "@/storage/favorites";
 
 interface FavoriteRowProps {
@@ -18,12 +17,7 @@ export const FavoriteRow = memo(function FavoriteRow({
   onOpenMenu,
 }: FavoriteRowProps): ReactElement {
   const { t } = useTranslation("favorites");
-  const navigation = useNavigation();
-
-  function openSong(): void {
-    Keyboard.dismiss();
-    navigation.navigate("Sheet", { songRef: favorite.songRef });
-  }
+  const openSong = useOpenSong();
 
   function openMenu(): void {
     playSelectionHaptic();
@@ -36,7 +30,7 @@ export const FavoriteRow = memo(function FavoriteRow({
       notice={favorite.isRemovedFromCatalog ? t("removedFromCatalog") : undefined}
       accessory={<Icon icon={CircleArrowDown} color="positive" />}
       accessoryLabel={t("offlineReady")}
-      onPress={openSong}
+      onPress={() => openSong(favorite.songRef)}
       onLongPress={openMenu}
       accessibilityActions={[{ name: "openMenu", label: t("menu.open") }]}
       onAccessibilityAction={openMenu}

@@ -1,11 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
-import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SongRow } from "@/components/SongRow";
 import { SwipeToRemove, Text } from "@/components/ui";
+import { useOpenSong } from "@/hooks/useOpenSong";
 import type { HistoryEntry } from "@/storage/history";
+
+/** The device's locale decides between a 12-hour and a 24-hour clock. */
+const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit" });
 
 interface HistoryRowProps {
   entry: HistoryEntry;
@@ -13,16 +15,16 @@ interface HistoryRowProps {
 }
 
 export function HistoryRow({ entry, onRemove }: HistoryRowProps): ReactElement {
-  const { t } = useTranslation(["history", "common"]);
-  const navigation = useNavigation();
-  const timeLabel = format(entry.viewedAt, t("datePatterns.time"));
+  const { t } = useTranslation();
+  const openSong = useOpenSong();
+  const timeLabel = TIME_FORMAT.format(entry.viewedAt);
 
   return (
-    <SwipeToRemove label={t("common:remove")} onRemove={onRemove}>
+    <SwipeToRemove label={t("remove")} onRemove={onRemove}>
       <SongRow
         song={entry}
-        onPress={() => navigation.navigate("Sheet", { songRef: entry.songRef })}
-        accessibilityActions={[{ name: "remove", label: t("common:remove") }]}
+        onPress={() => openSong(entry.songRef)}
+        accessibilityActions={[{ name: "remove", label: t("remove") }]}
         onAccessibilityAction={onRemove}
         accessoryLabel={timeLabel}
         accessory={

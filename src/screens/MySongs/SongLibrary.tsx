@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { SongbookError } from "@/components/SongbookError";
 import { SongFilterField } from "@/components/SongFilterField";
 import { Button, Chip, EmptyState, SectionLabel, SkeletonRows, Text } from "@/components/ui";
+import { createQueryRetry } from "@/hooks/useDatabase";
 import { useSongDrafts } from "@/hooks/useSongDraft";
 import { useUserSongs } from "@/hooks/useUserSongs";
 import { PAGE_MARGIN, SPACING } from "@/themes";
@@ -28,9 +29,9 @@ export function SongLibrary({ onPressImport }: { onPressImport: () => void }): R
     navigation.navigate("Editor", {});
   }
 
-  const failedQueries = [allSongsQuery, songsQuery, draftsQuery].filter((query) => query.isError);
-  if (failedQueries.length > 0) {
-    return <SongbookError onRetry={() => failedQueries.forEach((query) => query.refetch())} />;
+  const retry = createQueryRetry([allSongsQuery, songsQuery, draftsQuery]);
+  if (retry) {
+    return <SongbookError onRetry={retry} />;
   }
   if (!allSongsQuery.data || !songsQuery.data || !draftsQuery.data) {
     return <SkeletonRows />;

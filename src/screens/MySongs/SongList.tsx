@@ -1,19 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import { DeleteSongSheet } from "@/components/DeleteSongSheet";
 import { SongRow } from "@/components/SongRow";
-import { CardRow, playSelectionHaptic, SwipeToRemove, useContentPadding } from "@/components/ui";
+import { CardRow, PageList, playSelectionHaptic, SwipeToRemove } from "@/components/ui";
 import { useDatabaseMutation } from "@/hooks/useDatabase";
+import { useOpenSong } from "@/hooks/useOpenSong";
 import { deleteUserSong, type UserSongSummary } from "@/storage/userSongs";
 
 import { SongMenu } from "./SongMenu";
-
-/** The list would otherwise scroll to keep its first row in view when the filter changes. */
-const NO_OFFSET_CORRECTION = { disabled: true };
 
 interface OpenDialog {
   kind: "menu" | "deletion";
@@ -27,18 +22,12 @@ interface SongListProps {
 
 export function SongList({ songs, header }: SongListProps): ReactElement {
   const { t } = useTranslation(["mySongs", "common"]);
-  const navigation = useNavigation();
-  const contentPadding = useContentPadding();
+  const openSong = useOpenSong();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const deletion = useDatabaseMutation(deleteUserSong, closeDialog);
 
   function closeDialog(): void {
     setDialog(null);
-  }
-
-  function openSheet({ songRef }: UserSongSummary): void {
-    Keyboard.dismiss();
-    navigation.navigate("Sheet", { songRef });
   }
 
   function openMenu(song: UserSongSummary): void {
@@ -48,13 +37,9 @@ export function SongList({ songs, header }: SongListProps): ReactElement {
 
   return (
     <>
-      <FlashList
+      <PageList
         data={songs}
         keyExtractor={(song) => song.id}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={NO_OFFSET_CORRECTION}
-        contentContainerStyle={contentPadding}
         ListHeaderComponent={header}
         renderItem={({ item: song, index }) => (
           <CardRow index={index} rowCount={songs.length}>
@@ -64,7 +49,7 @@ export function SongList({ songs, header }: SongListProps): ReactElement {
             >
               <SongRow
                 song={song}
-                onPress={() => openSheet(song)}
+                onPress={() => openSong(song.songRef)}
                 onLongPress={() => openMenu(song)}
                 accessibilityActions={[{ name: "longpress", label: t("showMenu") }]}
                 onAccessibilityAction={() => openMenu(song)}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { SongbookError } from "@/components/SongbookError";
 import { Screen, SkeletonForm, TitleBar, useIsTitleBarVisible } from "@/components/ui";
+import { createQueryRetry } from "@/hooks/useDatabase";
 import { useInitialNoteDraft, useNoteText } from "@/hooks/useNote";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -17,8 +18,8 @@ function NoteContent({ songRef }: { songRef: string }): ReactElement {
       <NoteForm songRef={songRef} storedText={textQuery.data} initialDraft={draftQuery.data} />
     );
   }
-  const failedQuery = [textQuery, draftQuery].find((query) => query.isError);
-  return failedQuery ? <SongbookError onRetry={failedQuery.refetch} /> : <SkeletonForm />;
+  const retry = createQueryRetry([textQuery, draftQuery]);
+  return retry ? <SongbookError onRetry={retry} /> : <SkeletonForm />;
 }
 
 export function NotesScreen({ route, navigation }: ScreenProps<"Notes">): ReactElement {

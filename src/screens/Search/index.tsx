@@ -1,12 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import Info from "lucide-react-native/icons/info";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Banner, SearchField } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useOpenSong } from "@/hooks/useOpenSong";
 import { useRecentSearches } from "@/hooks/useRecentSearches";
 import { QUERY_LENGTH_RANGE } from "@/lib/limits";
 import { PAGE_MARGIN, SPACING } from "@/themes";
@@ -15,11 +15,11 @@ import { RecentSearches } from "./RecentSearches";
 import { SearchContent } from "./SearchContent";
 import { useOpenFavoritesAction } from "./useOpenFavoritesAction";
 import { useSaveAll } from "./useSaveAll";
-import { useSearchState } from "./useSearchState";
+import { isSearchable, useSearchState } from "./useSearchState";
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation(["search", "common"]);
-  const navigation = useNavigation();
+  const openSong = useOpenSong();
   const isOnline = useIsOnline();
   const recentSearches = useRecentSearches();
   const [text, setText] = useState("");
@@ -34,15 +34,14 @@ export function SearchScreen(): ReactElement {
   const isTooLong = query.length > QUERY_LENGTH_RANGE.max;
 
   function saveQuery(): void {
-    if (!isTooShort && !isTooLong) {
+    if (isSearchable(query)) {
       recentSearches.addQuery(query);
     }
   }
 
-  function openSong(songRef: string): void {
-    Keyboard.dismiss();
+  function openResult(songRef: string): void {
     saveQuery();
-    navigation.navigate("Sheet", { songRef });
+    openSong(songRef);
   }
 
   return (
@@ -52,6 +51,7 @@ export function SearchScreen(): ReactElement {
           accessibilityLabel={t("fieldLabel")}
           placeholder={t("placeholder")}
           value={text}
+          isBusy={search.isRequestSlow}
           onChangeText={setText}
           onSubmitEditing={saveQuery}
         />
@@ -67,8 +67,8 @@ export function SearchScreen(): ReactElement {
         )}
       </View>
       {isTooShort && <RecentSearches onSelect={setText} />}
-      {!isTooShort && !isTooLong && (
-        <SearchContent query={query} search={search} saveAll={saveAll} onOpenSong={openSong} />
+      {isSearchable(query) && (
+        <SearchContent query={query} search={search} saveAll={saveAll} onOpenSong={openResult} />
       )}
     </View>
   );

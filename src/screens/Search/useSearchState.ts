@@ -8,7 +8,10 @@ import { QUERY_LENGTH_RANGE } from "@/lib/limits";
 
 const SEARCH_DEBOUNCE_MS = 300;
 
-export interface SearchResponse {
+/** A progress indicator for a shorter request would only flicker. */
+const SLOW_REQUEST_THRESHOLD_MS = 400;
+
+interface SearchResponse {
   query: string;
   results: SearchResult[];
 }
@@ -18,6 +21,8 @@ export interface SearchState {
   response: SearchResponse | null;
   /** True when `response` answers an earlier query. */
   isResponseOutdated: boolean;
+  /** True while the first page has been loading for long enough to show progress. */
+  isRequestSlow: boolean;
   hasFailed: boolean;
   /** True when the device is offline or the search has failed. */
   isUnreachable: boolean;
@@ -27,7 +32,7 @@ export interface SearchState {
   retry: () => void;
 }
 
-function isSearchable(query: string): boolean {
+export function isSearchable(query: string): boolean {
   return query.length >= QUERY_LENGTH_RANGE.min && query.length <= QUERY_LENGTH_RANGE.max;
 }
 
@@ -35,6 +40,8 @@ export function useSearchState(typedQuery: string): SearchState {
   const isOnline = useIsOnline();
   const [query] = useDebounce(typedQuery, SEARCH_DEBOUNCE_MS);
   const search = useCatalogSearch(isSearchable(query) ? query : null);
+  const isLoading = search.isFetching && !search.isFetchingNextPage;
+  const [wasLoading] = useDebounce(isLoading, SLOW_REQUEST_THRESHOLD_MS);
   const [response, setResponse] = useState<SearchResponse | null>(null);
 
   if (search.data && search.data !== response?.results) {
@@ -48,6 +55,7 @@ export function useSearchState(typedQuery: string): SearchState {
   return {
     response,
     isResponseOutdated: response?.query !== typedQuery,
+    isRequestSlow: isLoading && wasLoading,
     hasFailed,
     isUnreachable: !isOnline || hasFailed,
     hasMore: search.hasNextPage,

@@ -41,7 +41,8 @@ export function CapoPicker({ arrangement, onChange, onClose }: CapoPickerProps):
 
   function formatLabel(capo: number): string {
     const position = capo === 0 ? t("capo.none") : t("capo.fret", { capo });
-    return capo === writtenCapo ? t("capo.asWritten", { position }) : position;
+    const isAsWritten = capo === writtenCapo && arrangement.options.offset === 0;
+    return isAsWritten ? t("capo.asWritten", { position }) : position;
   }
 
   function formatDetail({ shapeKey, barreChordCount, isEasiest }: CapoChoice): string {

@@ -5,16 +5,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SongbookError } from "@/components/SongbookError";
-import { Button, EmptyState, ErrorState, SkeletonBar } from "@/components/ui";
+import { Button, EmptyState, ErrorState, Skeleton, SkeletonBar } from "@/components/ui";
 import type { SongState } from "@/hooks/useSong";
-import { CONTROL_HEIGHTS, PAGE_MARGIN, SPACING } from "@/themes";
+import { CONTROL_HEIGHTS, SPACING } from "@/themes";
 
 const LINE_WIDTHS = ["78%", "64%", "86%", "58%", "72%", "82%"] as const;
 
 function SheetSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" accessibilityLabel={t("loading")} style={styles.skeleton}>
+    <Skeleton style={styles.skeleton}>
       <View style={styles.pair}>
         <SkeletonBar width="60%" height={SPACING.xxl} />
         <SkeletonBar width="40%" height={SPACING.lg} />
@@ -26,7 +25,7 @@ function SheetSkeleton(): ReactElement {
           <SkeletonBar width={width} />
         </View>
       ))}
-    </View>
+    </Skeleton>
   );
 }
 
@@ -66,6 +65,6 @@ export function SheetPlaceholder({ state, isOwnSong }: SheetPlaceholderProps): R
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flex: 1, overflow: "hidden", gap: SPACING.xl, padding: PAGE_MARGIN },
+  skeleton: { gap: SPACING.xl },
   pair: { gap: SPACING.sm },
 });

@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { GlassSurface, IconButton, playSelectionHaptic, SelectionSpring } from "@/components/ui";
-import { useAddFavorite, useRemoveFavorite, useSavedSongRefs } from "@/hooks/useFavorites";
+import { useAddFavorite, useRemoveFavorite } from "@/hooks/useFavorites";
 import { useNoteText } from "@/hooks/useNote";
 import { parseUserSongId, type Song } from "@/lib/songs";
 import { createStylesHook, RADII, SPACING } from "@/themes";
@@ -33,9 +33,13 @@ function NotesButton({ song: { songRef, title } }: { song: Song }): ReactElement
   );
 }
 
-function FavoriteButton({ song }: { song: Song }): ReactElement {
+interface FavoriteButtonProps {
+  song: Song;
+  isFavorite: boolean;
+}
+
+function FavoriteButton({ song, isFavorite }: FavoriteButtonProps): ReactElement {
   const { t } = useTranslation("sheet");
-  const isFavorite = useSavedSongRefs([song.songRef]).includes(song.songRef);
   const addFavorite = useAddFavorite();
   const removeFavorite = useRemoveFavorite();
 
@@ -61,13 +65,17 @@ function FavoriteButton({ song }: { song: Song }): ReactElement {
   );
 }
 
-interface SongActionsProps {
-  song: Song;
+interface SongActionsProps extends FavoriteButtonProps {
   onShare: () => void;
   onPrint: () => void;
 }
 
-export function SongActions({ song, onShare, onPrint }: SongActionsProps): ReactElement {
+export function SongActions({
+  song,
+  isFavorite,
+  onShare,
+  onPrint,
+}: SongActionsProps): ReactElement {
   const { t } = useTranslation(["sheet", "common"]);
   const navigation = useNavigation();
   const { videoId } = song;
@@ -92,7 +100,7 @@ export function SongActions({ song, onShare, onPrint }: SongActionsProps): React
       <NotesButton song={song} />
       <IconButton icon={Share} accessibilityLabel={t("common:share")} onPress={onShare} />
       <IconButton icon={Printer} accessibilityLabel={t("actions.print")} onPress={onPrint} />
-      <FavoriteButton song={song} />
+      <FavoriteButton song={song} isFavorite={isFavorite} />
     </GlassSurface>
   );
 }

@@ -10,27 +10,36 @@ import { useSettings } from "@/hooks/useSettings";
 import { useShareSong } from "@/hooks/useShareSong";
 import { useUpdateSongPrefs } from "@/hooks/useSongPrefs";
 import { parseUserSongId, type Song } from "@/lib/songs";
+import type { Instrument } from "@/lib/voicings";
 import type { SongPrefs } from "@/storage/songPrefs";
 
 import { CapoPicker } from "./CapoPicker";
 import { ControlBar } from "./ControlBar";
 import { CONTROLS_CLEARANCE, useHasInlineControls } from "./controlMetrics";
+import { getSoundingSymbol } from "./getSoundingSymbol";
 import { KeyPicker } from "./KeyPicker";
 import { ShareMenu } from "./ShareMenu";
 import { SheetFooter } from "./SheetFooter";
 import { SongActions } from "./SongActions";
 import { SongHeader } from "./SongHeader";
 import { useAutoscroll } from "./useAutoscroll";
+import { useOfferDefaultInstrument } from "./useOfferDefaultInstrument";
 import { usePrintSong } from "./usePrintSong";
 import { useRecordSongView } from "./useRecordSongView";
 
 interface SongSheetProps {
   song: Song;
   isRemovedFromCatalog: boolean;
+  isFavorite: boolean;
   prefs: SongPrefs;
 }
 
-export function SongSheet({ song, isRemovedFromCatalog, prefs }: SongSheetProps): ReactElement {
+export function SongSheet({
+  song,
+  isRemovedFromCatalog,
+  isFavorite,
+  prefs,
+}: SongSheetProps): ReactElement {
   const navigation = useNavigation();
   const { instrument } = useSettings();
   const hasInlineControls = useHasInlineControls();
@@ -43,6 +52,7 @@ export function SongSheet({ song, isRemovedFromCatalog, prefs }: SongSheetProps)
   const voicings = useMemo(() => ({ definitions, pins }), [definitions, pins]);
 
   const updatePrefs = useUpdateSongPrefs(song.songRef);
+  const offerDefaultInstrument = useOfferDefaultInstrument();
   const shareSong = useShareSong();
   const printSong = usePrintSong(song, arrangement, voicings);
   // On iOS an open microphone would also silence the diagram's chord sound.
@@ -52,6 +62,11 @@ export function SongSheet({ song, isRemovedFromCatalog, prefs }: SongSheetProps)
 
   function closeMenu(): void {
     setOpenMenu(null);
+  }
+
+  function closeDiagram(diagramInstrument: Instrument): void {
+    setDiagramSymbol(null);
+    offerDefaultInstrument(diagramInstrument);
   }
 
   function startSharing(): void {
@@ -79,7 +94,12 @@ export function SongSheet({ song, isRemovedFromCatalog, prefs }: SongSheetProps)
         actions={
           <>
             {hasInlineControls && controlBar}
-            <SongActions song={song} onShare={startSharing} onPrint={printSong} />
+            <SongActions
+              song={song}
+              isFavorite={isFavorite}
+              onShare={startSharing}
+              onPrint={printSong}
+            />
           </>
         }
       />
@@ -108,10 +128,11 @@ export function SongSheet({ song, isRemovedFromCatalog, prefs }: SongSheetProps)
       {diagramSymbol !== null && (
         <ChordDiagramSheet
           symbol={diagramSymbol}
+          soundingSymbol={getSoundingSymbol(diagramSymbol, arrangement)}
           initialInstrument={instrument}
           song={voicings}
           onPinsChange={(pinnedVoicings) => updatePrefs({ pinnedVoicings })}
-          onClose={() => setDiagramSymbol(null)}
+          onClose={closeDiagram}
         />
       )}
     </>

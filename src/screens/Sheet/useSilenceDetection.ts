@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from "date-fns/constants";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDebouncedCallback } from "use-debounce";
@@ -6,8 +7,6 @@ import { useShowToast } from "@/components/ui";
 import { useMicrophoneStream } from "@/hooks/useMicrophone";
 import { useSettings } from "@/hooks/useSettings";
 import { isAudible } from "@/lib/autoscroll";
-
-const MS_PER_SECOND = 1000;
 
 export type AutoStopStatus = "off" | "listening" | "silent";
 
@@ -20,7 +19,7 @@ interface SilenceDetection {
 export function useSilenceDetection(isEnabled: boolean): SilenceDetection {
   const { t } = useTranslation("sheet");
   const showToast = useShowToast();
-  const timeoutMs = useSettings().silenceSeconds * MS_PER_SECOND;
+  const timeoutMs = useSettings().silenceSeconds * millisecondsInSecond;
   const [status, setStatus] = useState<AutoStopStatus>("listening");
   const scheduleSilence = useDebouncedCallback(() => setStatus("silent"), timeoutMs);
 

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { millisecondsInSecond } from "date-fns/constants";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -10,7 +11,6 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { CONTROL_HEIGHTS } from "@/themes";
 
 const RESEND_DELAY_SECONDS = 30;
-const SECOND_MS = 1000;
 
 interface ResendButtonProps {
   email: string;
@@ -22,9 +22,10 @@ export function ResendButton({ email, onResent }: ResendButtonProps): ReactEleme
   const session = useAccountSession();
   const showToast = useShowToast();
   // Counted by the clock, because timers pause while the user is in the mail app.
-  const time = useCurrentTime(SECOND_MS);
+  const time = useCurrentTime(millisecondsInSecond);
   const [sentAt, setSentAt] = useState(time);
-  const seconds = RESEND_DELAY_SECONDS - Math.round((time - sentAt) / SECOND_MS);
+  const elapsedSeconds = Math.round((time - sentAt) / millisecondsInSecond);
+  const remainingSeconds = RESEND_DELAY_SECONDS - elapsedSeconds;
 
   const request = useMutation({
     mutationFn: () => session.requestCode(email),
@@ -36,10 +37,10 @@ export function ResendButton({ email, onResent }: ResendButtonProps): ReactEleme
     onError: (error) => showToast({ message: formatAccountError(error, { isGuest: true }) }),
   });
 
-  if (seconds > 0) {
+  if (remainingSeconds > 0) {
     return (
       <Text color="labelSecondary" align="center" style={styles.countdown}>
-        {t("code.resendCountdown", { seconds })}
+        {t("code.resendCountdown", { seconds: remainingSeconds })}
       </Text>
     );
   }

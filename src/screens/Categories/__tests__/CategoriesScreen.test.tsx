@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
-import { pressButton } from "@testing/renderApp";
-import { renderSongbook, runAccessibilityAction } from "@testing/renderSongbook";
+import { pressButton, runAccessibilityAction } from "@testing/actions";
+import { renderSongbook } from "@testing/renderApp";
 import { buildSong } from "@testing/songs";
 
 import { createCategory } from "@/storage/categories";

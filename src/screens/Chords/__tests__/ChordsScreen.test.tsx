@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { pressButton, renderApp } from "@testing/renderApp";
+import { pressButton } from "@testing/actions";
+import { renderApp } from "@testing/renderApp";
 
 import { encodeWav, synthesizeChord } from "@/lib/audio";
 

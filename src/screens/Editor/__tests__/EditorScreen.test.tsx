@@ -1,13 +1,16 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
-  changeAppState,
+  advanceTime,
   createSong,
-  executeSql,
-  renderMySongs,
-  setReadOnly,
+  openTab,
+  pressButton,
+  searchSongs,
+  selectSegment,
   typeText,
-} from "@testing/editing";
-import { advanceTime, pressButton, renderApp, searchSongs } from "@testing/renderApp";
+} from "@testing/actions";
+import { changeAppState } from "@testing/appState";
+import { executeSql, setReadOnly } from "@testing/guestDatabase";
+import { renderApp, renderMySongs, restartApp } from "@testing/renderApp";
 import { BackHandler } from "react-native";
 
 const BODY_LABEL = "Words and chords";
@@ -85,8 +88,7 @@ test("the preview finds the chords of a pasted sheet", async () => {
   await renderNewSong();
   await typeText(BODY_LABEL, "G     D7\r\nRow on home");
 
-  // On iOS the segments are native views, which a role query cannot reach.
-  fireEvent(screen.UNSAFE_getByProps({ selectedValue: "write" }), "select", "preview");
+  await selectSegment("Preview");
 
   expect(await screen.findByRole("button", { name: "D7" })).toBeOnTheScreen();
 });
@@ -144,9 +146,9 @@ test("editing a song after a restart restores its draft", async () => {
   await pressButton("Edit");
   await typeText(BODY_LABEL, "[G]Half a verse");
   await advanceTime(500);
-  await screen.unmountAsync();
 
-  await renderMySongs(services);
+  await restartApp(services);
+  await openTab("My Songs");
   await pressButton("Tide, My song");
   await pressButton("Edit");
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { openMySongs, renderMySongs, runSync, typeText } from "@testing/editing";
-import { advanceTime, pressButton } from "@testing/renderApp";
-import { signIn } from "@testing/signIn";
+import { advanceTime, openTab, pressButton, typeText } from "@testing/actions";
+import { restartApp } from "@testing/renderApp";
+import { runSync, signIn } from "@testing/signIn";
 
 const BODY_LABEL = "Words and chords";
 const FIRST_TIME = "2025-01-01T00:00:00.000Z";
@@ -23,7 +23,7 @@ beforeEach(async () => {
   services = await signIn();
   await runSync(services, { userSongs: [SONG] });
   await pressButton("Back");
-  await openMySongs();
+  await openTab("My Songs");
   await pressButton("Tide, My song");
   await pressButton("Edit");
   await typeText(BODY_LABEL, "typed");
@@ -67,9 +67,9 @@ test("a song deleted by a sync stays open and can be saved", async () => {
 test("the draft of a deleted song can be saved after a restart", async () => {
   await pullChange({ deleted: true });
   await advanceTime(500);
-  await screen.unmountAsync();
 
-  await renderMySongs(services);
+  await restartApp(services);
+  await openTab("My Songs");
   await pressButton("Tide, Continue editing");
 
   expect(await saveAndPushSong()).toMatchObject({ title: "Tide", body: "typed", deleted: false });

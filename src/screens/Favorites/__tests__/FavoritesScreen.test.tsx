@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { advanceTime, pressButton, runAccessibilityAction, selectOption } from "@testing/actions";
 import { createFakeServices } from "@testing/fakeServices";
-import { advanceTime, pressButton } from "@testing/renderApp";
-import { renderSongbook, runAccessibilityAction } from "@testing/renderSongbook";
+import { renderSongbook } from "@testing/renderApp";
 import { buildSong } from "@testing/songs";
 
 import { createCategory } from "@/storage/categories";
@@ -43,10 +43,6 @@ function listTitles() {
 async function runMenuAction(title, actionLabel) {
   await userEvent.longPress(await screen.findByRole("button", { name: new RegExp(`^${title},`) }));
   await pressButton(actionLabel);
-}
-
-async function selectOption(name) {
-  await userEvent.press(await screen.findByRole("radio", { name }));
 }
 
 describe("order", () => {

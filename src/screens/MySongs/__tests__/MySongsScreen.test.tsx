@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
-import { createSong, renderMySongs, setReadOnly, typeText } from "@testing/editing";
-import { advanceTime, pressButton } from "@testing/renderApp";
+import { advanceTime, createSong, pressButton, typeText } from "@testing/actions";
+import { setReadOnly } from "@testing/guestDatabase";
+import { renderMySongs } from "@testing/renderApp";
 
 let services;
 

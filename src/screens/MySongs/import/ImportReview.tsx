@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,6 +6,7 @@ import {
   Button,
   CardRow,
   Chip,
+  PageList,
   playSelectionHaptic,
   SectionLabel,
   useContentPadding,
@@ -82,7 +82,7 @@ export function ImportReview({
 
   return (
     <>
-      <FlashList
+      <PageList
         data={songs}
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}

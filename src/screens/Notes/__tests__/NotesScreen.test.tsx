@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { changeAppState, executeSql, setReadOnly, typeText } from "@testing/editing";
-import { advanceTime, openSong, pressButton, renderApp } from "@testing/renderApp";
-import { renderSheet } from "@testing/renderSheet";
+import { advanceTime, openSong, pressButton, typeText } from "@testing/actions";
+import { changeAppState } from "@testing/appState";
+import { executeSql, setReadOnly } from "@testing/guestDatabase";
+import { renderSheet, restartApp } from "@testing/renderApp";
 
 const OVERLONG_TEXT = "a".repeat(5003);
 
@@ -64,9 +65,8 @@ test("a note past the limit is refused with a message", async () => {
 test("a note past the limit survives backgrounding and a restart", async () => {
   await typeText("Note", OVERLONG_TEXT);
   await changeAppState("background");
-  await screen.unmountAsync();
 
-  await renderApp(services);
+  await restartApp(services);
   await openSong("Low Tide");
   await pressButton("Notes");
 

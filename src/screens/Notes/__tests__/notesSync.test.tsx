@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { runSync, typeText } from "@testing/editing";
-import { openSong, pressButton } from "@testing/renderApp";
-import { createFakeAccountServices, signIn } from "@testing/signIn";
+import { openSong, pressButton, typeText } from "@testing/actions";
+import { createFakeAccountServices } from "@testing/fakeAccountServices";
+import { runSync, signIn } from "@testing/signIn";
 import { buildSong } from "@testing/songs";
 
 import { deriveRecordId } from "@/storage/records";
@@ -30,6 +30,18 @@ async function typeAndPushNote(text) {
   await screen.findByText("Saved");
   return (await runSync(services)).notes[0];
 }
+
+test("a note appears on a second device", async () => {
+  await typeAndPushNote("Capo 2");
+  await screen.unmountAsync();
+
+  await signIn(createFakeAccountServices([buildSong(SONG_REF)], services.syncEndpoint));
+  await pressButton("Back");
+  await openSong(SONG_REF);
+  await pressButton("Notes, has a note");
+
+  expect(await screen.findByLabelText("Note")).toHaveDisplayValue("Capo 2");
+});
 
 test("a saved note updates in place", async () => {
   await typeAndPushNote("typed");

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { advanceTime, pressButton, searchSongs } from "@testing/actions";
 import { createFakeCatalog } from "@testing/fakeCatalog";
 import { createFakeServices } from "@testing/fakeServices";
-import { advanceTime, pressButton, renderApp, searchSongs } from "@testing/renderApp";
+import { renderApp } from "@testing/renderApp";
 import { buildSong } from "@testing/songs";
 
 const SONGS = [buildSong("Low Tide"), buildSong("Paper Kite", { type: "tab" })];
@@ -85,6 +86,18 @@ test("a late response does not replace a newer one", async () => {
   await advanceTime(5000);
 
   expect(screen.queryByText("Low Tide")).not.toBeOnTheScreen();
+});
+
+test("a slow search shows its progress above the earlier results", async () => {
+  const { sendRequest } = await renderWithCatalog();
+  await searchSongs("tide");
+  await screen.findByText("Low Tide");
+  sendRequest.mockReturnValueOnce(new Promise(() => {}));
+
+  await searchSongs("kite");
+
+  expect(await screen.findByLabelText("Searching")).toBeOnTheScreen();
+  expect(screen.getByText("Low Tide")).toBeOnTheScreen();
 });
 
 test("a failed search keeps the earlier results under the offline banner", async () => {

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
+import { pressButton, searchSongs, selectOption } from "@testing/actions";
 import { createFakeServices } from "@testing/fakeServices";
-import { pressButton, searchSongs } from "@testing/renderApp";
-import { renderSongbook } from "@testing/renderSongbook";
+import { renderSongbook } from "@testing/renderApp";
 import { buildSong } from "@testing/songs";
 
 import { addFavorites } from "@/storage/favorites";
@@ -20,7 +20,7 @@ async function seedDatabase(database) {
 
 async function saveAllWithoutCategory() {
   await pressButton("Save all to favorites");
-  await userEvent.press(screen.getByRole("radio", { name: "No category" }));
+  await selectOption("No category");
 }
 
 beforeEach(async () => {

@@ -1,8 +1,9 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
-import { advanceTime, openSong, pressButton } from "@testing/renderApp";
-import { buildSyncResponse, createFakeAccountServices, signIn } from "@testing/signIn";
+import { advanceTime, openSong, pressButton } from "@testing/actions";
+import { changeAppState } from "@testing/appState";
+import { createFakeAccountServices } from "@testing/fakeAccountServices";
+import { signIn } from "@testing/signIn";
 import { buildSong } from "@testing/songs";
-import { AppState } from "react-native";
 
 function signInWithCatalog() {
   return signIn(createFakeAccountServices([buildSong("Low Tide")]));
@@ -50,11 +51,9 @@ test("reconnecting starts a sync", async () => {
 });
 
 test("returning to the foreground starts a sync", async () => {
-  AppState.addEventListener.mockClear();
   const { handlers } = await signIn();
 
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active")));
-  await advanceTime(100);
+  await changeAppState("active");
 
   expect(handlers["/sync"]).toHaveBeenCalledTimes(2);
 });
@@ -78,9 +77,10 @@ test("a 401 shows that the user is signed out", async () => {
 });
 
 test("a rejected record is listed by name", async () => {
-  const { handlers } = await signInWithCatalog();
-  handlers["/sync"].mockResolvedValueOnce(
-    buildSyncResponse([{ recordType: "history", index: 0, reason: "Too long." }]),
+  const { handlers, syncEndpoint } = await signInWithCatalog();
+  const rejected = [{ recordType: "history", index: 0, reason: "Too long." }];
+  handlers["/sync"].mockImplementationOnce(({ since }) =>
+    syncEndpoint.answerRequest({ since, changes: {} }, rejected),
   );
   await viewSong();
   await pressButton("Sync now");

@@ -1,10 +1,9 @@
+import { minutesInHour } from "date-fns/constants";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { t } from "i18next";
 
 import type { SyncSummary } from "@/sync";
-
-const MINUTES_PER_HOUR = 60;
 
 function formatLastSync(lastSyncedAt: number | null, time: number): string {
   if (lastSyncedAt === null) {
@@ -14,7 +13,7 @@ function formatLastSync(lastSyncedAt: number | null, time: number): string {
   if (minuteCount < 1) {
     return t("account:status.justSynced");
   }
-  if (minuteCount < MINUTES_PER_HOUR) {
+  if (minuteCount < minutesInHour) {
     return t("account:status.syncedMinutesAgo", { count: minuteCount });
   }
   return t("account:status.synced", { duration: formatDistanceStrict(time, lastSyncedAt) });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { advanceTime, openSong, pressButton, searchSongs, selectSegment } from "@testing/actions";
 import { createFakeServices } from "@testing/fakeServices";
-import { advanceTime, openSong, pressButton, renderApp, searchSongs } from "@testing/renderApp";
-import { renderSheet } from "@testing/renderSheet";
+import { renderApp, renderSheet, restartApp } from "@testing/renderApp";
 import { buildSong } from "@testing/songs";
 
 async function renderSearchResult(catalogSongs) {
@@ -29,6 +29,17 @@ test("a pressed chord opens the diagram of its transposed symbol", async () => {
   await userEvent.press(await screen.findByLabelText("D"));
 
   expect(await screen.findByText("D major")).toBeOnTheScreen();
+});
+
+test("the instrument chosen in a diagram can become the song's instrument", async () => {
+  await renderSheet({ body: "[C]mist", key: "C" });
+  await pressButton("C diagram");
+  await selectSegment("Ukulele");
+  await pressButton("Close");
+
+  await pressButton("Switch");
+
+  expect(screen.getByRole("img")).toHaveAccessibleName(/^String 4 open\. String 3 open/);
 });
 
 test("quick presses of + lose no step", async () => {
@@ -69,9 +80,8 @@ test("the offset and the speed survive a restart", async () => {
   await pressButton("Transpose down");
   fireEvent(screen.getByLabelText("Scroll speed"), "valueChange", 9);
   await advanceTime(1000);
-  await screen.unmountAsync();
 
-  await renderApp(services);
+  await restartApp(services);
   await openSong("Low Tide");
 
   expect(screen.getByLabelText("D#m7")).toBeOnTheScreen();

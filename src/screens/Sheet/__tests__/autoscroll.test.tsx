@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
-import { changeAppState } from "@testing/editing";
-import { advanceTime, pressButton, renderApp } from "@testing/renderApp";
-import { renderSheet } from "@testing/renderSheet";
+import { advanceTime, pressButton } from "@testing/actions";
+import { changeAppState } from "@testing/appState";
+import { renderApp, renderSheet } from "@testing/renderApp";
 import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
 
 const LOUD_SAMPLES = new Float32Array(64).fill(0.1);

@@ -1,6 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { pressButton } from "@testing/renderApp";
-import { renderSheet } from "@testing/renderSheet";
+import { pressButton, selectOption, selectSegment } from "@testing/actions";
+import { renderSheet } from "@testing/renderApp";
 
 const CAPO_SONG = { body: "{capo: 3}\n[G]Pull the [C]ropes [D]in" };
 
@@ -15,7 +15,7 @@ test("another capo position changes the shapes and keeps the key", async () => {
   await renderSheet(CAPO_SONG);
   await pressButton(/^Capo 3/);
 
-  await userEvent.press(screen.getByRole("radio", { name: /^Capo 1,/ }));
+  await selectOption(/^Capo 1,/);
 
   expect(await screen.findByLabelText("E")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Key Bb" })).toBeOnTheScreen();
@@ -34,6 +34,32 @@ test("the piano shows the sounding chords and no capo", async () => {
 
   expect(screen.getByLabelText("Eb")).toBeOnTheScreen();
   expect(screen.queryByText(/capo/i)).toBeNull();
+});
+
+test("a capo shape's diagram shows the sounding chord on the piano", async () => {
+  await renderSheet(CAPO_SONG);
+  await userEvent.press(screen.getByLabelText("G"));
+
+  await selectSegment("Piano");
+
+  expect(screen.getByText("Bb major")).toBeOnTheScreen();
+});
+
+test("the song's own capo position is marked as written", async () => {
+  await renderSheet(CAPO_SONG);
+
+  await pressButton(/^Capo 3/);
+
+  expect(screen.getByText("Capo 3 (as written)")).toBeOnTheScreen();
+});
+
+test("no capo position of a transposed song is marked as written", async () => {
+  await renderSheet(CAPO_SONG);
+  await pressButton("Transpose up");
+
+  await pressButton(/^Capo 3/);
+
+  expect(screen.queryByText(/as written/)).not.toBeOnTheScreen();
 });
 
 test("choosing a key transposes by the shortest distance", async () => {

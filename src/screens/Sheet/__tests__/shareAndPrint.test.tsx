@@ -1,7 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { createSong, renderMySongs } from "@testing/editing";
-import { pressButton } from "@testing/renderApp";
-import { renderSheet } from "@testing/renderSheet";
+import { createSong, pressButton } from "@testing/actions";
+import { renderMySongs, renderSheet } from "@testing/renderApp";
 
 async function renderOwnSong() {
   const services = await renderMySongs();

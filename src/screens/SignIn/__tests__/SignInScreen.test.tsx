@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { advanceTime, pressButton } from "@testing/renderApp";
-import { createFakeAccountServices, enterCode, requestCode, VALID_CODE } from "@testing/signIn";
+import { advanceTime, pressButton } from "@testing/actions";
+import { createFakeAccountServices, VALID_CODE } from "@testing/fakeAccountServices";
+import { enterCode, requestCode } from "@testing/signIn";
 
 test.each([VALID_CODE, "482 913", "Your code is 482913. It works for 10 minutes."])(
   "entering %j signs in",

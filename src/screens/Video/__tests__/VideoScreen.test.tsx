@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
-import { pressButton } from "@testing/renderApp";
-import { renderSheet } from "@testing/renderSheet";
+import { pressButton } from "@testing/actions";
+import { renderSheet } from "@testing/renderApp";
 
 async function openVideo() {
   const { VideoView } = await renderSheet({ videoId: "aB3_dE-6gH9" });

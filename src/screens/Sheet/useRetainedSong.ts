@@ -9,7 +9,7 @@ type ReadySongState = Extract<SongState, { status: "ready" }>;
  * Like `useSong`, but a catalog song stays ready once it has loaded. Offline, or for a song that
  * has left the catalog, removing the favorite deletes the only copy of the open sheet.
  */
-export function useOpenSong(songRef: string): SongState {
+export function useRetainedSong(songRef: string): SongState {
   const state = useSong(songRef);
   const [lastReadyState, setLastReadyState] = useState<ReadySongState | null>(null);
   const isCatalogSong = parseUserSongId(songRef) === null;
