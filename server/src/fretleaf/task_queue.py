@@ -8,6 +8,8 @@ DEFAULT_QUEUE = "tasks"
 CATALOG_QUEUE = "catalog"
 CATALOG_TASK_PATTERNS = ("fretleaf.catalog.*", "fretleaf.uploads.*")
 CONNECT_TIMEOUT_SECONDS = 1
+# An unacknowledged job is delivered again after this time, which must exceed every retry delay.
+VISIBILITY_TIMEOUT_SECONDS = 600
 
 
 def register_task_queue(app: Flask) -> None:
@@ -21,6 +23,7 @@ def register_task_queue(app: Flask) -> None:
         broker_transport_options={
             "global_keyprefix": f"{app.config['REDIS_KEY_PREFIX']}:",
             "socket_connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "visibility_timeout": VISIBILITY_TIMEOUT_SECONDS,
         },
         task_default_queue=DEFAULT_QUEUE,
         task_queues={name: {"routing_key": name} for name in (DEFAULT_QUEUE, CATALOG_QUEUE)},

@@ -2,6 +2,7 @@ import pytest
 
 from fretleaf.catalog.importing.records import Source
 from fretleaf.catalog.importing.service import CatalogImport
+from fretleaf.catalog.ranking import lock_catalog
 from tests.catalog.fixtures import format_json_lines
 
 FIRST_TIER_SONGS = [{"title": "A", "ratingCount": 50}] * 16_000
@@ -18,8 +19,8 @@ def interrupt_import(app, write_file):
 
     def run_import(rows):
         source = Source(write_file("new.jsonl", format_json_lines(rows)), "new.jsonl", "")
-        with app.app_context(), pytest.raises(KeyboardInterrupt):
-            CatalogImport(source, print, raise_interrupt).run()
+        with app.app_context(), pytest.raises(KeyboardInterrupt), lock_catalog() as connection:
+            CatalogImport(source, print, raise_interrupt).run(connection)
 
     return run_import
 

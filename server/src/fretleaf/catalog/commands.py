@@ -10,6 +10,7 @@ from sqlalchemy.exc import OperationalError
 
 from fretleaf.catalog.importing.records import InvalidSourceError, Source
 from fretleaf.catalog.importing.service import CatalogImport
+from fretleaf.catalog.ranking import lock_catalog
 from fretleaf.catalog.service import SongNotFoundError, remove_songs
 
 catalog_commands = AppGroup("catalog", help="Maintain the song catalog.")
@@ -39,8 +40,8 @@ def run_import(path: Path) -> None:
         report_rejection=lambda rejection: click.echo(rejection, err=True),
         report_progress=lambda counts: click.echo(f"Importing: {counts}", err=True),
     )
-    with exit_on_failure():
-        counts = catalog_import.run()
+    with exit_on_failure(), lock_catalog() as connection:
+        counts = catalog_import.run(connection)
     click.echo(f"Done: {counts}")
     if counts.refused_count:
         raise SystemExit(1)

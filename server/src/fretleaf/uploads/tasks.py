@@ -4,14 +4,17 @@ from dataclasses import asdict
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import update
+from sqlalchemy import Connection, update
 from sqlalchemy.exc import OperationalError
 
 from fretleaf.catalog.importing.records import ImportCounts, InvalidSourceError, Source
 from fretleaf.catalog.importing.service import CatalogImport
+from fretleaf.catalog.ranking import lock_catalog
 from fretleaf.extensions import db
 from fretleaf.uploads.models import Upload, UploadStatus
 from fretleaf.uploads.storage import get_report_path, get_source_path
+
+MAX_RETRY_DELAY_SECONDS = 60
 
 
 # An import is idempotent, so the job starts over after it loses its worker or its database.
@@ -20,17 +23,23 @@ from fretleaf.uploads.storage import get_report_path, get_source_path
     reject_on_worker_lost=True,
     autoretry_for=(OperationalError,),
     retry_backoff=True,
+    retry_backoff_max=MAX_RETRY_DELAY_SECONDS,
     max_retries=None,
 )
 def import_upload(upload_id: UUID) -> None:
-    upload = db.session.get_one(Upload, upload_id)
-    if upload.status in (UploadStatus.COMPLETED, UploadStatus.FAILED):
-        return
-    # Detached, so that reading it opens no transaction for the length of the import.
-    db.session.expunge(upload)
+    # A long job is delivered again while it runs, so the status is read under the lock.
+    with lock_catalog() as connection:
+        upload = db.session.get_one(Upload, upload_id)
+        # Detached, so that reading it opens no transaction for the length of the import.
+        db.session.expunge(upload)
+        if upload.status in (UploadStatus.QUEUED, UploadStatus.RUNNING):
+            import_and_record_outcome(connection, upload)
+
+
+def import_and_record_outcome(connection: Connection, upload: Upload) -> None:
     update_upload(upload, status=UploadStatus.RUNNING)
     try:
-        counts = run_import(upload)
+        counts = run_import(connection, upload)
     except InvalidSourceError as error:
         finish_upload(upload, status=UploadStatus.FAILED, failure_reason=str(error))
     except OperationalError:
@@ -42,14 +51,14 @@ def import_upload(upload_id: UUID) -> None:
         finish_upload(upload, status=UploadStatus.COMPLETED, **asdict(counts))
 
 
-def run_import(upload: Upload) -> ImportCounts:
+def run_import(connection: Connection, upload: Upload) -> ImportCounts:
     with get_report_path(upload).open("w", encoding="utf-8") as report:
         catalog_import = CatalogImport(
             source=Source(get_source_path(upload), upload.file_name, origin_prefix="upload:"),
             report_rejection=lambda rejection: print(rejection, file=report),
             report_progress=lambda counts: update_upload(upload, **asdict(counts)),
         )
-        return catalog_import.run()
+        return catalog_import.run(connection)
 
 
 def finish_upload(upload: Upload, **values: object) -> None:

@@ -4,9 +4,11 @@ from collections.abc import Iterable
 from contextlib import closing
 from typing import Any
 
+import psycopg
 from psycopg import sql
 from sqlalchemy import ARRAY, Connection, Table, Text, column, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import OperationalError
 
 from fretleaf.extensions import Model
 
@@ -27,6 +29,10 @@ def copy_rows(connection: Connection, table_name: str, rows: list[dict[str, Any]
     statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
         sql.Identifier(table_name), sql.SQL(", ").join(map(sql.Identifier, rows[0]))
     )
-    with closing(connection.connection.cursor()) as cursor, cursor.copy(statement) as copy:
-        for row in rows:
-            copy.write_row(tuple(row.values()))
+    try:
+        with closing(connection.connection.cursor()) as cursor, cursor.copy(statement) as copy:
+            for row in rows:
+                copy.write_row(tuple(row.values()))
+    except psycopg.OperationalError as error:
+        # The driver's cursor bypasses SQLAlchemy, whose exception the callers handle.
+        raise OperationalError(statement.as_string(), params=None, orig=error) from error

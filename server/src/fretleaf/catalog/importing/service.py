@@ -16,7 +16,7 @@ from fretleaf.catalog.importing.records import (
     Source,
 )
 from fretleaf.catalog.importing.writer import write_songs
-from fretleaf.catalog.ranking import lock_catalog, merge_pending_lists, update_tiers
+from fretleaf.catalog.ranking import merge_pending_lists, update_tiers
 
 # In PostgreSQL rather than in a set, so that memory does not grow with the source.
 imported_ids = Table(
@@ -34,16 +34,18 @@ class CatalogImport:
     report_progress: Callable[[ImportCounts], object]
     counts: ImportCounts = field(default_factory=ImportCounts, init=False)
 
-    def run(self) -> ImportCounts:
-        """Commit batch by batch, so that an interruption leaves every stored song searchable."""
-        with lock_catalog() as connection:
-            imported_ids.create(connection)
-            for batch in read_batches(self.source):
-                self.store_batch(connection, batch)
-                self.report_progress(self.counts)
-            if not self.counts.has_songs():
-                raise InvalidSourceError(f"{self.source.name} holds no songs.")
-            update_tiers(connection)
+    def run(self, connection: Connection) -> ImportCounts:
+        """Commit batch by batch, so that an interruption leaves every stored song searchable.
+
+        `connection` must come from `lock_catalog`.
+        """
+        imported_ids.create(connection)
+        for batch in read_batches(self.source):
+            self.store_batch(connection, batch)
+            self.report_progress(self.counts)
+        if not self.counts.has_songs():
+            raise InvalidSourceError(f"{self.source.name} holds no songs.")
+        update_tiers(connection)
         return self.counts
 
     def store_batch(self, connection: Connection, batch: Batch) -> None:
