@@ -1,8 +1,9 @@
 import { type FieldName, findField } from "./parser/findField";
 import { normalizeLines } from "./parser/normalizeLines";
 import { parseSheet } from "./parser/parseSheet";
-import { readDirective, splitInlineDirectives } from "./parser/readDirective";
+import { readDirective } from "./parser/readDirective";
 import { readPlainMetadata } from "./parser/readPlainMetadata";
+import { splitAtDirectives } from "./parser/splitAtDirectives";
 import type { Directive } from "./parser/types";
 
 /** Splits a file's text at `{new_song}`. The parts have normalized line breaks and spaces. */
@@ -40,8 +41,8 @@ export function removeFields(body: string, names: FieldName[]): string {
 
 /** Returns the directives of a line that holds nothing else. */
 function readLineDirectives(line: string): Directive[] {
-  const directives = splitInlineDirectives(line).map(readDirective);
-  if (directives.every((directive) => directive !== null)) return directives;
+  const parts = line.includes("{") ? splitAtDirectives(line) : [line];
+  if (parts.every((part) => typeof part !== "string")) return parts;
   const statements = readPlainMetadata(line) ?? [];
   return statements.every((statement) => statement.kind === "directive") ? statements : [];
 }

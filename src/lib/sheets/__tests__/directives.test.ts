@@ -44,6 +44,10 @@ describe("metadata", () => {
     expect(formatBody(body)).toContain("Song: of the weir");
   });
 
+  test("a directive in a # comment has no effect", () => {
+    expect(parseSheet("# {capo: 2}").metadata.capo).toBe(0);
+  });
+
   test("a second capo line stays visible", () => {
     expect(formatBody("Capo 2\nslow\nCapo 4")).toBe("slow\nCapo 4");
   });
@@ -83,12 +87,17 @@ describe("choruses", () => {
 });
 
 describe("other directives", () => {
-  test.each(["{textsize: 14}", "{x_app_color red}", "{new_page}", "{rating: 5}", "# private"])(
-    "%s is not displayed",
-    (line) => {
-      expect(formatBody(`${line}\nhaul`)).toBe("haul");
-    },
-  );
+  test.each([
+    "{textsize: 14}",
+    "{x_app_color red}",
+    "{new_page}",
+    "{new_page}{column_break}",
+    "{start_of_grid 1+4x4+2}",
+    "{rating: 5}",
+    "# private",
+  ])("%s is not displayed", (line) => {
+    expect(formatBody(`${line}\nhaul`)).toBe("haul");
+  });
 
   test.each([
     ["{only a whisper}", "only a whisper"],

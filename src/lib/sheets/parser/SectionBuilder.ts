@@ -14,7 +14,6 @@ const NOTATION_BLOCKS = new Set(["tab", "grid"]);
 interface Chorus {
   label: string;
   contents: LineContent[];
-  characterCount: number;
   /**
    * A `{start_of_chorus}` block ends at its directive; a chorus under a heading, at a blank line.
    */
@@ -65,16 +64,21 @@ export class SectionBuilder {
     const chorus = this.chorusesByLabel.get(label.toLowerCase()) ?? this.lastChorus;
     this.endBlock("chorus");
     this.startBlock("chorus", label || (chorus?.label ?? CHORUS_LABEL));
-    this.recalledCharacterCount += chorus?.characterCount ?? 0;
-    // Without a bound, a long chorus recalled many times would grow the sheet quadratically.
-    if (chorus && this.recalledCharacterCount <= MAX_BODY_LENGTH) {
-      for (const content of chorus.contents) this.lines.push({ content, isChorus: true });
-    }
+    if (chorus) this.appendRecalledContents(chorus.contents);
     this.endBlock("chorus");
   }
 
   removeTrailingBlank(): void {
     if (this.getLastKind() === "blank") this.lines.pop();
+  }
+
+  /** Without a bound, a long chorus recalled many times would grow the sheet quadratically. */
+  private appendRecalledContents(contents: LineContent[]): void {
+    for (const content of contents) {
+      this.recalledCharacterCount += countCharacters(content);
+      if (this.recalledCharacterCount > MAX_BODY_LENGTH) return;
+    }
+    for (const content of contents) this.lines.push({ content, isChorus: true });
   }
 
   private addHeading(text: string): void {
@@ -99,7 +103,6 @@ export class SectionBuilder {
 
     if (chorus.contents.length === 0) this.chorusesByLabel.set(chorus.label.toLowerCase(), chorus);
     chorus.contents.push(content);
-    chorus.characterCount += countCharacters(content);
     this.lastChorus = chorus;
   }
 
@@ -109,7 +112,7 @@ export class SectionBuilder {
 }
 
 function createChorus(label: string, isBlock: boolean): Chorus {
-  return { label, contents: [], characterCount: 0, isBlock };
+  return { label, contents: [], isBlock };
 }
 
 /** Approximates the length of a line's source text. */

@@ -1,4 +1,4 @@
-export const DIRECTIVE_ALIASES = new Map([
+const ALIASES = new Map([
   ["t", "title"],
   ["st", "subtitle"],
   ["su", "subtitle"],
@@ -28,14 +28,20 @@ export const DIRECTIVE_ALIASES = new Map([
   ["eog", "end_of_grid"],
 ]);
 
-const KNOWN_NAMES = new Set([
-  ...DIRECTIVE_ALIASES.values(),
+const LONG_NAMES = [
+  ...ALIASES.values(),
   ..."capo chorus repeat highlight meta transpose soh eoh".split(" "),
   ..."album arranger composer copyright duration lyricist sorttitle tempo time year".split(" "),
   ..."col colb columns diagrams grid image ng np npp pagetype titles".split(" "),
+];
+const KNOWN_NAMES = new Map([
+  ...ALIASES,
+  ...LONG_NAMES.map((name): [string, string] => [name, name]),
 ]);
-const KNOWN_FAMILY_PATTERN = /^(?:start_of_|end_of_|x_)|(?:font|size|colou?r)$/;
+/** Names such as `start_of_solo`, `new_page` and `textsize`. */
+const KNOWN_FAMILY_PATTERN = /_|(?:font|size|colou?r)$/;
 
-export function isKnownDirective(name: string): boolean {
-  return KNOWN_NAMES.has(name) || KNOWN_FAMILY_PATTERN.test(name);
+/** Returns the long form of a lowercase directive name, or null for an unknown name. */
+export function findLongName(name: string): string | null {
+  return KNOWN_NAMES.get(name) ?? (KNOWN_FAMILY_PATTERN.test(name) ? name : null);
 }

@@ -1,8 +1,8 @@
 import { measureText } from "@/lib/sheets/columns";
 
 const TAB_STOP_COLUMNS = 8;
-/** Anything but ASCII, composed Latin and Cyrillic letters, dashes and quotes. */
-const UNNORMALIZED_PATTERN = /[^ -~\n\u00b0-\u02ff\u0400-\u0481\u2010-\u2027]/;
+/** Anything but LF, CRLF, ASCII, composed Latin and Cyrillic letters, dashes and quotes. */
+const UNNORMALIZED_PATTERN = /[^ -~\n\r\t\u00b0-\u02ff\u0400-\u0481\u2010-\u2027]|\r(?!\n)/;
 const LINE_BREAK_PATTERN = /\r\r?\n|[\r\v\f\u0085\u2028\u2029]/g;
 const SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u205f]/g;
 const IDEOGRAPHIC_SPACE_PATTERN = /\u3000/g;
@@ -14,10 +14,11 @@ const CHORD_MARKUP_PATTERN = /\[\/?ch\]/g;
 
 /** Splits a body into lines without invisible characters, tabs, or trailing and special spaces. */
 export function normalizeLines(body: string): string[] {
-  const unixText = body.replace(LINE_BREAK_PATTERN, "\n");
-  const text = UNNORMALIZED_PATTERN.test(unixText) ? normalizeCharacters(unixText) : unixText;
+  const text = UNNORMALIZED_PATTERN.test(body) ? normalizeCharacters(body) : body;
   const lines = text.replace(TAB_MARKUP_PATTERN, "").split("\n");
-  return lines.map((line) => expandTabs(line.trimEnd()));
+  // Trimming also removes the CR of a CRLF.
+  const trimmedLines = lines.map((line) => line.trimEnd());
+  return text.includes("\t") ? trimmedLines.map(expandTabs) : trimmedLines;
 }
 
 export function stripChordMarkup(line: string): string {
@@ -26,6 +27,7 @@ export function stripChordMarkup(line: string): string {
 
 function normalizeCharacters(text: string): string {
   return text
+    .replace(LINE_BREAK_PATTERN, "\n")
     .replace(SPACE_PATTERN, " ")
     .replace(IDEOGRAPHIC_SPACE_PATTERN, "  ")
     .replace(INVISIBLE_PATTERN, "")

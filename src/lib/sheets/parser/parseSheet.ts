@@ -14,6 +14,7 @@ import type { Directive } from "./types";
 
 const BLOCK_START_PREFIX = "start_of_";
 const BLOCK_END_PREFIX = "end_of_";
+const OFFSET_PATTERN = /^[+-]?\d{1,2}/;
 
 /** A `{transpose}` directive: its offset holds from `lineIndex` to the next one. */
 interface Modulation {
@@ -32,7 +33,7 @@ export function parseSheet(body: string): Sheet {
     if (statement.kind !== "directive") {
       builder.addLine(statement);
     } else if (statement.name === "transpose") {
-      const offset = Number(/^[+-]?\d{1,2}/.exec(statement.value)?.[0] ?? 0);
+      const offset = Number(OFFSET_PATTERN.exec(statement.value)?.[0] ?? 0);
       modulations.push({ lineIndex: builder.lines.length, offset });
     } else {
       directives.push(statement);

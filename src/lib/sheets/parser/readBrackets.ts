@@ -57,6 +57,11 @@ function readBracket(content: string): SheetChord[] {
   return readChordList(text) ?? [];
 }
 
+export function hasChordSymbols(segments: Segment[]): boolean {
+  return segments.some((segment) => segment.chord?.symbol);
+}
+
+/** Unlike `hasChordSymbols`, counts annotations and markers too. */
 export function hasChords(segments: Segment[]): boolean {
   return segments.some((segment) => segment.chord !== null);
 }

@@ -1,9 +1,15 @@
-import { isInlineMarker, readChordToken } from "@/lib/sheets/chordTokens";
+import { isInlineMarker } from "@/lib/sheets/chordTokens";
 import type { PositionedChord } from "@/lib/sheets/types";
 
-import { flattenSegments, hasChords, splitAtBrackets } from "./readBrackets";
+import {
+  createBracketedLine,
+  flattenSegments,
+  hasChords,
+  hasChordSymbols,
+  splitAtBrackets,
+} from "./readBrackets";
 import { readChordLine } from "./readChordLine";
-import { readDirective, unwrapBraces } from "./readDirective";
+import { unwrapBraces } from "./readDirective";
 import { readHeading } from "./readHeading";
 import { readMusicLine } from "./readMusicLine";
 import { readPlainMetadata } from "./readPlainMetadata";
@@ -22,17 +28,14 @@ export interface LineContext {
 }
 
 const CHORD_BEFORE_WORD_PATTERN = /\][A-Za-z]/;
-const OTHER_SYNTAX_PATTERN = /[:{(|]|--/;
+const OTHER_SYNTAX_PATTERN = /[:{(|]|--|\[ch\]/;
 const DASH_JOINED_CHORDS_PATTERN = /^[^|]*-[A-G]/;
 
-/** Classifies one normalized line. A line such as `Intro: G D` gives more than one result. */
+/** Classifies a line without directives. `Intro: G D` gives more than one result. */
 export function readLine(line: string, context: LineContext): ClassifiedLine[] {
   if (line === "") return [{ kind: "blank" }];
-  if (isSourceComment(line, context)) return [{ kind: "sourceComment", source: line }];
-  if (!context.chordsAbove && isBracketedLyricLine(line)) return [readMusicLine(line)];
-
-  const directive = readDirective(line);
-  if (directive) return expandDirective(directive, context);
+  const lyrics = readBracketedLyrics(line);
+  if (lyrics) return [lyrics];
   if (isTabLine(line, context)) return [{ kind: "staffLine", text: line }];
 
   const text = unwrapBraces(line) ?? line;
@@ -44,20 +47,12 @@ export function readLine(line: string, context: LineContext): ClassifiedLine[] {
     : readContentLine(text);
 }
 
-/** `#1 on the list` is a lyric. Outside ChordPro files, so are `#word` and a line below chords. */
-function isSourceComment(line: string, { hasDirectives, chordsAbove }: LineContext): boolean {
-  if (!line.startsWith("#") || /^#\d/.test(line)) return false;
-  return hasDirectives || !(chordsAbove || /^#\p{L}/u.test(line));
-}
-
-/** Recognizes the most common line, lyrics with bracketed chords, without trying every format. */
-function isBracketedLyricLine(line: string): boolean {
-  if (!CHORD_BEFORE_WORD_PATTERN.test(line) || OTHER_SYNTAX_PATTERN.test(line)) return false;
-  return !startsWithLabel(line.trimStart());
-}
-
-function startsWithLabel(text: string): boolean {
-  return text.startsWith("[") && !readChordToken(text.slice(1, text.indexOf("]")));
+/** Reads the most common line without trying every format. Returns null if another may apply. */
+function readBracketedLyrics(line: string): Statement | null {
+  if (!CHORD_BEFORE_WORD_PATTERN.test(line) || OTHER_SYNTAX_PATTERN.test(line)) return null;
+  const segments = splitAtBrackets(line.trimStart());
+  const startsWithLabel = segments[0]?.chord === null && segments[0].text.startsWith("[");
+  return !startsWithLabel && hasChordSymbols(segments) ? createBracketedLine(segments) : null;
 }
 
 function isTabLine(line: string, { isInTabBlock }: LineContext): boolean {
@@ -65,7 +60,8 @@ function isTabLine(line: string, { isInTabBlock }: LineContext): boolean {
   return !DASH_JOINED_CHORDS_PATTERN.test(line) || readChordLine(line) === null;
 }
 
-function expandDirective(directive: Directive, context: LineContext): ClassifiedLine[] {
+/** Replaces a comment directive with the lines that it displays. */
+export function expandDirective(directive: Directive, context: LineContext): ClassifiedLine[] {
   const { name, value } = directive;
   if (name !== "comment" && name !== "highlight") return [directive];
   if (value === "") return [];

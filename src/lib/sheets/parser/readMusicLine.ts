@@ -1,6 +1,6 @@
 import { isLegend } from "./isLegend";
 import { stripChordMarkup } from "./normalizeLines";
-import { createBracketedLine, hasChords, splitAtBrackets } from "./readBrackets";
+import { createBracketedLine, hasChords, hasChordSymbols, splitAtBrackets } from "./readBrackets";
 import { readChordLine } from "./readChordLine";
 import type { ClassifiedLine, PlainLine, Statement } from "./types";
 
@@ -23,8 +23,7 @@ function readBracketedLine(line: string): Statement | null {
   const segments = splitAtBrackets(line.trimStart());
   if (!hasChords(segments)) return null;
   // In `G  D  [x2]` only the marker is bracketed.
-  const hasOnlyMarkers = segments.every((segment) => !segment.chord?.symbol);
-  return hasOnlyMarkers && readChordLine(line) ? null : createBracketedLine(segments);
+  return !hasChordSymbols(segments) && readChordLine(line) ? null : createBracketedLine(segments);
 }
 
 function readUnmarkedLine(line: string): PlainLine {

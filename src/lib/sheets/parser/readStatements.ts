@@ -3,14 +3,10 @@ import { measureIndent, shiftColumns } from "@/lib/sheets/columns";
 import { splitSegments } from "@/lib/sheets/splitSegments";
 import type { PositionedChord } from "@/lib/sheets/types";
 
-import { expandReferences } from "./expandReferences";
+import { classifyLines } from "./classifyLines";
 import { normalizeLines } from "./normalizeLines";
-import { splitInlineDirectives } from "./readDirective";
-import { type LineContext, readLine } from "./readLine";
 import { isDivider, readStaves } from "./readStaves";
 import type { ClassifiedLine, Statement } from "./types";
-
-const KINDS_WITH_CHORDS = new Set(["lyrics", "chords", "plainChords"]);
 
 /** Reads a body into statements, joining each chord line to the lyrics or the staff below it. */
 export function readStatements(body: string): Statement[] {
@@ -21,40 +17,6 @@ export function readStatements(body: string): Statement[] {
   return statements;
 }
 
-function classifyLines(lines: string[]): ClassifiedLine[] {
-  const context: LineContext = {
-    hasDirectives: lines.some((line) => line.startsWith("{")),
-    isInTabBlock: false,
-    isInHeader: true,
-    chordsAbove: null,
-    directiveValues: new Map(),
-  };
-  const classified: ClassifiedLine[] = [];
-  for (const line of lines) {
-    const parts = line.includes("{")
-      ? splitInlineDirectives(expandReferences(line, context.directiveValues))
-      : [line];
-    for (const part of parts) appendLine(classified, part, context);
-  }
-  return classified;
-}
-
-function appendLine(classified: ClassifiedLine[], line: string, context: LineContext): void {
-  for (const result of readLine(line, context)) {
-    classified.push(result);
-    updateContext(context, result);
-  }
-}
-
-function updateContext(context: LineContext, line: ClassifiedLine): void {
-  context.chordsAbove = line.kind === "plainChords" ? line.chords : null;
-  context.isInHeader &&= !KINDS_WITH_CHORDS.has(line.kind);
-  if (line.kind !== "directive") return;
-  context.directiveValues.set(line.name, line.value);
-  if (line.name === "start_of_tab") context.isInTabBlock = true;
-  if (line.name === "end_of_tab") context.isInTabBlock = false;
-}
-
 /** Appends the statement that starts at `index`, and returns the number of lines that it spans. */
 function appendStatement(statements: Statement[], lines: ClassifiedLine[], index: number): number {
   const line = lines[index];
@@ -62,9 +24,11 @@ function appendStatement(statements: Statement[], lines: ClassifiedLine[], index
   if (line?.kind === "staffLine") return appendStaves(statements, lines, index, []);
 
   if (line?.kind === "plainChords") {
-    if (next?.kind === "staffLine")
+    if (next?.kind === "staffLine") {
       return 1 + appendStaves(statements, lines, index + 1, line.chords);
-    if (next?.kind === "plainText" && !(isBarChart(line) && isBarChart(lines[index - 1]))) {
+    }
+    const continuesChart = hasBars(lines[index - 1]) && hasBars(line);
+    if (next?.kind === "plainText" && !continuesChart) {
       statements.push(createLyricLine(line.chords, next.text));
       return 2;
     }
@@ -88,7 +52,7 @@ function createLyricLine(chords: PositionedChord[], lyrics: string): Statement {
   };
 }
 
-function isBarChart(line: ClassifiedLine | undefined): boolean {
+function hasBars(line: ClassifiedLine | undefined): boolean {
   return line?.kind === "plainChords" && line.chords.some(isBar);
 }
 
@@ -112,7 +76,8 @@ function appendStaves(
   }
 
   const caption = next?.kind === "plainText" && next.text.startsWith(" ") ? next.text : "";
-  for (const staff of readStaves(staffLines, chords, caption))
+  for (const staff of readStaves(staffLines, chords, caption)) {
     statements.push({ kind: "tab", staff });
+  }
   return staffLines.length + (caption === "" ? 0 : 1);
 }
