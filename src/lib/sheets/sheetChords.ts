@@ -1,6 +1,7 @@
 import type { LineContent, PositionedChord, Sheet, SheetChord, SheetLine } from "./types";
 
 type ChordMapper = (chord: SheetChord) => SheetChord;
+type ChordConverter = (text: string, symbol: string) => SheetChord;
 type ChordVisitor = (text: string, symbol: string) => void;
 
 /** Lists the standard symbols of a sheet's chords: distinct, in order of first appearance. */
@@ -33,22 +34,21 @@ function visitChord(chord: SheetChord | null, visit: ChordVisitor): void {
 }
 
 /** Replaces every chord, but no annotation. `convert` runs once for each distinct chord text. */
-export function mapChords(
-  lines: SheetLine[],
-  convert: (text: string, symbol: string) => SheetChord,
-): SheetLine[] {
-  const convertedByText = new Map<string, SheetChord>();
+export function mapChords(lines: SheetLine[], convert: ChordConverter): SheetLine[] {
+  const mapChord = createChordMapper(convert);
+  return lines.map(({ content, isChorus }) => ({ content: mapLine(content, mapChord), isChorus }));
+}
 
-  function mapChord(chord: SheetChord): SheetChord {
+function createChordMapper(convert: ChordConverter): ChordMapper {
+  const convertedByText = new Map<string, SheetChord>();
+  return (chord) => {
     if (chord.symbol === null) return chord;
     const cached = convertedByText.get(chord.text);
     if (cached) return cached;
     const converted = convert(chord.text, chord.symbol);
     convertedByText.set(chord.text, converted);
     return converted;
-  }
-
-  return lines.map(({ content, isChorus }) => ({ content: mapLine(content, mapChord), isChorus }));
+  };
 }
 
 function mapLine(content: LineContent, mapChord: ChordMapper): LineContent {

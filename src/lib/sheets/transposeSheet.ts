@@ -4,7 +4,7 @@ import { splitDecorations } from "./chordTokens";
 import { hasFlatSignature } from "./keys";
 import { formatGermanSymbol, resolveKey } from "./notation";
 import { mapChords } from "./sheetChords";
-import type { Sheet, SheetChord } from "./types";
+import type { Sheet } from "./types";
 
 export interface TransposeOptions {
   /** The song's key from outside the body. It takes precedence over the sheet's `{key}`. */
@@ -27,27 +27,21 @@ export function transposeSheet(
   if (!isShifted && !options.spelling) return { ...sheet, metadata: { ...sheet.metadata, key } };
 
   const spelling = options.spelling ?? (key && hasFlatSignature(key) ? "flat" : undefined);
-
-  function transposeSymbol(symbol: string): string {
-    return transposeChordSymbol(symbol, offset, spelling);
-  }
-
-  function transposeChord(text: string, writtenSymbol: string): SheetChord {
-    const symbol = transposeSymbol(writtenSymbol);
+  const lines = mapChords(sheet.lines, (text, writtenSymbol) => {
+    const symbol = transposeChordSymbol(writtenSymbol, offset, spelling);
     if (symbol === writtenSymbol) return { text, symbol };
-    const { prefix, suffix } = splitDecorations(text);
     const core = sheet.isGermanNotation ? formatGermanSymbol(symbol) : symbol;
-    return { text: prefix + core + suffix, symbol };
-  }
+    return { text: text === writtenSymbol ? core : replaceCore(text, core), symbol };
+  });
+  const definitions = (isShifted ? [] : sheet.definitions).map((definition) => ({
+    ...definition,
+    symbol: transposeChordSymbol(definition.symbol, offset, spelling),
+  }));
+  const metadata = { ...sheet.metadata, key: key && transposeChordSymbol(key, offset, spelling) };
+  return { ...sheet, metadata, definitions, lines };
+}
 
-  const definitions = isShifted ? [] : sheet.definitions;
-  return {
-    ...sheet,
-    metadata: { ...sheet.metadata, key: key && transposeSymbol(key) },
-    definitions: definitions.map((voicing) => ({
-      ...voicing,
-      symbol: transposeSymbol(voicing.symbol),
-    })),
-    lines: mapChords(sheet.lines, transposeChord),
-  };
+function replaceCore(text: string, core: string): string {
+  const { prefix, suffix } = splitDecorations(text);
+  return prefix + core + suffix;
 }

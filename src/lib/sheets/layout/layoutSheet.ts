@@ -43,29 +43,30 @@ export function layoutPlainRows(
   const { chorusInset = CHORUS_INSET_COLUMNS, maxRowCount = Infinity } = options;
   const rows: PlainRow[] = [];
   let index = 0;
+  let nextLine = sheet.lines[index];
 
-  while (index < sheet.lines.length && rows.length < maxRowCount) {
-    for (const line of getAlignedGroup(sheet.lines, index)) {
-      const availableCount = Math.floor(columnCount) - (line.isChorus ? chorusInset : 0);
+  while (nextLine && rows.length < maxRowCount) {
+    const lines = nextLine.content.kind === "chords" ? alignChart(sheet.lines, index) : [nextLine];
+    for (const line of lines) {
+      const freeColumnCount = Math.floor(columnCount) - (line.isChorus ? chorusInset : 0);
       const lineColumnCount =
-        availableCount >= MIN_COLUMN_COUNT ? availableCount : MIN_COLUMN_COUNT;
+        freeColumnCount >= MIN_COLUMN_COUNT ? freeColumnCount : MIN_COLUMN_COUNT;
       for (const row of layoutLine(line, lineColumnCount)) rows.push(row);
-      index += 1;
     }
+    index += lines.length;
+    nextLine = sheet.lines[index];
   }
   return rows.slice(0, maxRowCount);
 }
 
-/** Returns the run of chord lines from `start`, aligned with each other, or else that one line. */
-function getAlignedGroup(lines: SheetLine[], start: number): SheetLine[] {
+/** Returns the run of chord lines from `start`, aligned with each other. */
+function alignChart(lines: SheetLine[], start: number): SheetLine[] {
   const chart: PositionedChord[][] = [];
   let content = lines[start]?.content;
   while (content?.kind === "chords") {
     chart.push(content.chords);
     content = lines[start + chart.length]?.content;
   }
-  if (chart.length === 0) return lines.slice(start, start + 1);
-
   return alignChordLines(chart).map((chords, index) => ({
     content: { kind: "chords", chords },
     isChorus: lines[start + index]?.isChorus ?? false,

@@ -9,7 +9,7 @@ import {
 import type { PositionedChord, TabStaff } from "@/lib/sheets/types";
 
 import { separateChords } from "./alignChordLines";
-import { ChordQueue } from "./breaks";
+import { ChordQueue } from "./ChordQueue";
 import { type AlignedLine, createPairRows } from "./pairRows";
 import { findSystemEnd, splitStaffLines, type StaffLine } from "./staffLines";
 import type { PlainRow } from "./types";

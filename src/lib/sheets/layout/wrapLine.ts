@@ -2,18 +2,17 @@ import {
   type Cells,
   getEndColumn,
   measureChord,
+  measureText,
   shiftColumns,
   sliceCells,
   splitCells,
 } from "@/lib/sheets/columns";
+import type { PositionedChord } from "@/lib/sheets/types";
 
-import { ChordQueue, CONTINUATION_INDENT, findLastBreak, splitWideChords } from "./breaks";
+import { CONTINUATION_INDENT } from "./breaks";
+import { ChordQueue } from "./ChordQueue";
+import { findRowEnd } from "./findRowEnd";
 import type { AlignedLine } from "./pairRows";
-
-const PHRASE_END_PATTERN = /[,;:.!?]/;
-const CLOSING_PUNCTUATION_PATTERN = /[、。，！？」』）ー]/;
-/** Neither of a line's last two rows should be shorter than this share of the width. */
-const MIN_ROW_SHARE = 0.3;
 
 /**
  * Wraps a line between words. Each chord stays above its text, and continuation rows are indented.
@@ -35,7 +34,7 @@ export function wrapLine(line: AlignedLine, columnCount: number): AlignedLine[] 
   while (start < width) {
     const indent = rows.length > 0 && canIndent ? CONTINUATION_INDENT : 0;
     const limit = start + columnCount - indent;
-    const end = width <= limit ? width : findRowEnd(cells, queue, { start, limit, width });
+    const end = width <= limit ? width : findRowEnd({ cells, queue, width }, start, limit);
     rows.push({
       chords: shiftColumns(queue.takeBefore(end), indent - start),
       lyrics: (" ".repeat(indent) + sliceCells(cells, start, end)).trimEnd(),
@@ -57,54 +56,20 @@ function skipSpaces(cells: Cells, start: number, queue: ChordQueue): number {
   return column < cells.length ? column : chordColumn;
 }
 
-interface RowBounds {
-  start: number;
-  /** The first column that does not fit in the row. */
-  limit: number;
-  /** The width of the whole line. */
-  width: number;
-}
+/** Cuts any chord or annotation that is wider than a whole row into adjacent pieces. */
+function splitWideChords(chords: PositionedChord[], maxWidth: number): PositionedChord[] {
+  if (chords.every((chord) => measureChord(chord) <= maxWidth)) return chords;
 
-function findRowEnd(cells: Cells, queue: ChordQueue, bounds: RowBounds): number {
-  const { start, width } = bounds;
-  const capacity = bounds.limit - start;
-  const limit = queue.fitLimit(start, bounds.limit);
-  const chordColumns = queue.peekBefore(limit + 1).map((chord) => chord.column);
-
-  function isWordBreak(column: number): boolean {
-    if (isBlank(cells, column - 1) || isIdeographBoundary(cells, column)) return true;
-    // A chord that follows a word without a space belongs to that word.
-    return isBlank(cells, column) && !chordColumns.includes(column);
-  }
-
-  function isPhraseBreak(column: number): boolean {
-    const followsPunctuation = PHRASE_END_PATTERN.test(cells[column - 1] ?? "");
-    return followsPunctuation && isBlank(cells, column) && isWordBreak(column);
-  }
-
-  function isBarBreak(column: number): boolean {
-    return cells[column] === "|" && column < width - 1;
-  }
-
-  // A break in this range leaves a remainder that fills one more row, and neither row is very short.
-  const minRowWidth = Math.floor(capacity * MIN_ROW_SHARE);
-  const balancedStart = Math.max(start + minRowWidth, width - capacity + CONTINUATION_INDENT);
-  const balancedLimit = Math.min(limit, width - minRowWidth);
-  return (
-    findLastBreak(start + minRowWidth, limit, isBarBreak) ??
-    findLastBreak(balancedStart, balancedLimit, isPhraseBreak) ??
-    findLastBreak(balancedStart, balancedLimit, isWordBreak) ??
-    findLastBreak(start, limit, isWordBreak) ??
-    findLastBreak(start, limit, (column) => cells[column] !== "") ??
-    limit
-  );
-}
-
-function isBlank(cells: Cells, column: number): boolean {
-  return column >= cells.length || cells[column] === " ";
-}
-
-/** Chinese and Japanese have no spaces, and wrap after any character. */
-function isIdeographBoundary(cells: Cells, column: number): boolean {
-  return cells[column - 1] === "" && !CLOSING_PUNCTUATION_PATTERN.test(cells[column] ?? "");
+  return chords.flatMap(({ text, symbol, column }) => {
+    let piece: PositionedChord = { text: "", symbol, column };
+    const pieces = [piece];
+    for (const character of text) {
+      if (measureText(piece.text + character) > maxWidth) {
+        piece = { text: "", symbol, column: getEndColumn(piece) };
+        pieces.push(piece);
+      }
+      piece.text += character;
+    }
+    return pieces;
+  });
 }
