@@ -2,15 +2,27 @@ import { encodeWav } from "@/lib/audio";
 
 const wav = Buffer.from(encodeWav(Float32Array.of(0, 1, -1)));
 
-test("the chunks have their identifiers and sizes", () => {
-  const identifiers = [0, 8, 12, 36].map((offset) => wav.toString("ascii", offset, offset + 4));
-  expect(identifiers).toEqual(["RIFF", "WAVE", "fmt ", "data"]);
-  expect([4, 16, 40].map((offset) => wav.readUInt32LE(offset))).toEqual([42, 16, 6]);
+test.each([
+  ["RIFF", 0],
+  ["WAVE", 8],
+  ["fmt ", 12],
+  ["data", 36],
+])("the identifier %j is at byte %i", (identifier, offset) => {
+  expect(wav.toString("ascii", offset, offset + 4)).toBe(identifier);
 });
 
-test("the format is mono 16-bit PCM at 24 kHz", () => {
-  expect([20, 22, 32, 34].map((offset) => wav.readUInt16LE(offset))).toEqual([1, 1, 2, 16]);
-  expect([24, 28].map((offset) => wav.readUInt32LE(offset))).toEqual([24_000, 48_000]);
+test.each([
+  { field: "RIFF chunk size", offset: 4, byteCount: 4, expected: 42 },
+  { field: "format chunk size", offset: 16, byteCount: 4, expected: 16 },
+  { field: "format code", offset: 20, byteCount: 2, expected: 1 },
+  { field: "channel count", offset: 22, byteCount: 2, expected: 1 },
+  { field: "sample rate", offset: 24, byteCount: 4, expected: 24_000 },
+  { field: "byte rate", offset: 28, byteCount: 4, expected: 48_000 },
+  { field: "block size", offset: 32, byteCount: 2, expected: 2 },
+  { field: "bit depth", offset: 34, byteCount: 2, expected: 16 },
+  { field: "data chunk size", offset: 40, byteCount: 4, expected: 6 },
+])("the $field is $expected", ({ offset, byteCount, expected }) => {
+  expect(wav.readUIntLE(offset, byteCount)).toBe(expected);
 });
 
 test("samples are scaled to signed 16-bit integers", () => {

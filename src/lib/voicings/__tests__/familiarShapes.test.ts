@@ -1,4 +1,6 @@
-import { getChordShape, GUITAR_TUNINGS, listMidiNotes, UKULELE_TUNINGS } from "@/lib/voicings";
+import { parseChord, toPitchClass } from "@/lib/chords";
+import { getChordShape, GUITAR_TUNINGS, UKULELE_TUNINGS } from "@/lib/voicings";
+import { listPitches } from "@/lib/voicings/fretted/frets";
 import { GUITAR_SHAPE_TABLES } from "@/lib/voicings/fretted/guitarShapes";
 import { parseShape } from "@/lib/voicings/fretted/shapeTable";
 import { UKULELE_SHAPE_TABLE } from "@/lib/voicings/fretted/ukuleleShapes";
@@ -133,23 +135,31 @@ test("a non-chord has no shape", () => {
   expect(getChordShape("Bridge", "guitar")).toBeNull();
 });
 
-test("every table entry sounds the chord that it is listed under", () => {
-  const entries = [...GUITAR_SHAPE_TABLES, UKULELE_SHAPE_TABLE].flatMap(
-    ({ fixed, movable, tuning }) =>
-      [...Object.entries(fixed), ...Object.entries(movable)].flatMap(([symbol, notations]) =>
-        notations.map((notation) => ({ symbol, notation, tuning })),
-      ),
-  );
-  const invalidEntries = entries.filter(({ symbol, notation, tuning }) => {
-    const shape = getChordShape(symbol, tuning.length === 6 ? "guitar" : "ukulele", tuning);
-    const sounding = listMidiNotes(shape, parseShape(notation)).map((pitch) => pitch % 12);
-    const notes = [...shape.chord.tones, shape.chord.bass ?? shape.chord.root];
-    const hasWrongNote = sounding.some((pitchClass) =>
-      notes.every((note) => note.pitchClass !== pitchClass),
-    );
-    return (
-      hasWrongNote || notes.some((note) => !note.isOptional && !sounding.includes(note.pitchClass))
-    );
+function listTableEntries({ fixed, movable, tuning }) {
+  return [...Object.entries(fixed), ...Object.entries(movable)].flatMap(([symbol, notations]) => {
+    const { tones, bass } = parseChord(symbol);
+    return notations.map((notation) => ({
+      notation,
+      notes: bass ? [...tones, bass] : tones,
+      pitchClasses: listPitches(parseShape(notation).frets, tuning).map(toPitchClass),
+    }));
   });
-  expect(invalidEntries).toEqual([]);
+}
+
+describe("every table entry", () => {
+  const entries = [...GUITAR_SHAPE_TABLES, UKULELE_SHAPE_TABLE].flatMap(listTableEntries);
+
+  test("sounds only notes of its chord", () => {
+    const invalidEntries = entries.filter(({ notes, pitchClasses }) =>
+      pitchClasses.some((pitchClass) => notes.every((note) => note.pitchClass !== pitchClass)),
+    );
+    expect(invalidEntries).toEqual([]);
+  });
+
+  test("sounds every required note of its chord", () => {
+    const invalidEntries = entries.filter(({ notes, pitchClasses }) =>
+      notes.some((note) => !note.isOptional && !pitchClasses.includes(note.pitchClass)),
+    );
+    expect(invalidEntries).toEqual([]);
+  });
 });

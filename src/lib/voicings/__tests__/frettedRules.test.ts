@@ -17,6 +17,12 @@ function listPressedStrings({ frets, fingers }) {
   );
 }
 
+function listMutedInnerIndexes(frets) {
+  const firstIndex = frets.findIndex((fret) => fret >= 0);
+  const lastIndex = frets.findLastIndex((fret) => fret >= 0);
+  return [...frets.keys()].slice(firstIndex, lastIndex).filter((index) => frets[index] < 0);
+}
+
 const RULES = {
   "sounds only chord tones and the slash note": (voicing, shape) => {
     const allowed = [...shape.chord.tones, shape.chord.bass].map((note) => note?.pitchClass);
@@ -40,10 +46,10 @@ const RULES = {
       ({ fret }) => fret >= voicing.baseFret && fret <= voicing.baseFret + 3,
     ),
   "mutes at most one inner string, beside a pressed one, on guitar only": ({ frets }, shape) => {
-    const pattern = frets.map((fret) => ["x", "o", "p"][Math.sign(fret) + 1]).join("");
-    const allowedPattern =
-      shape.instrument === "guitar" ? /^x*[op]*(px[op]|oxp)?[op]*x*$/ : /^x*[op]+x*$/;
-    return allowedPattern.test(pattern);
+    const indexes = listMutedInnerIndexes(frets);
+    const maxCount = shape.instrument === "guitar" ? 1 : 0;
+    const areDamped = indexes.every((index) => frets[index - 1] > 0 || frets[index + 1] > 0);
+    return indexes.length <= maxCount && areDamped;
   },
   "has a finger on each pressed string and on no other": ({ frets, fingers }) =>
     frets.every((fret, index) => (fret > 0 ? [1, 2, 3, 4] : [0]).includes(fingers[index])),
@@ -85,11 +91,16 @@ describe.each([
     });
   });
 
-  test("every chord has three to eight distinct variations", () => {
+  test("every chord has three to eight variations", () => {
     assertForAllSymbols((symbol) => {
-      const { variations } = getShape(symbol);
-      expect([3, 4, 5, 6, 7, 8]).toContain(variations.length);
-      expect(new Set(variations.map(({ frets }) => frets.join())).size).toBe(variations.length);
+      expect([3, 4, 5, 6, 7, 8]).toContain(getShape(symbol).variations.length);
+    });
+  });
+
+  test("no chord repeats a variation", () => {
+    assertForAllSymbols((symbol) => {
+      const fretLists = getShape(symbol).variations.map(({ frets }) => frets.join());
+      expect(fretLists.filter((frets, index) => fretLists.indexOf(frets) < index)).toEqual([]);
     });
   });
 });
