@@ -10,6 +10,7 @@ const BITS_PER_SAMPLE = 16;
 const MAX_INT16 = 32_767;
 const LITTLE_ENDIAN = true;
 
+/** The numbers are the byte offsets of the fields in a RIFF WAVE header. */
 function writeHeader(view: DataView): void {
   const bytes = new Uint8Array(view.buffer);
   const encoder = new TextEncoder();

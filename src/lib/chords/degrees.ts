@@ -41,6 +41,10 @@ export function compareDegrees(first: Degree, second: Degree): number {
   return DEGREE_ORDER.indexOf(first) - DEGREE_ORDER.indexOf(second);
 }
 
+export function hasThird(tones: readonly ChordTone[]): boolean {
+  return tones.some(({ degree }) => degree === "third" || degree === "minorThird");
+}
+
 export function createTone(root: SpelledNote, degree: Degree, isOptional: boolean): ChordTone {
   const intervalName = INTERVAL_NAMES[degree];
   const interval = Interval.get(intervalName).chroma;

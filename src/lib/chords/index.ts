@@ -1,5 +1,5 @@
-export type { ChordTone, Degree } from "./degrees";
-export { listNameParts, type NamePart } from "./nameParts";
+export { type ChordTone, type Degree, hasThird } from "./degrees";
+export { listNameParts } from "./nameParts";
 export { type Chord, parseChord } from "./parseChord";
 export {
   getPitchClass,

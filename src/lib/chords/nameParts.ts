@@ -1,7 +1,7 @@
-import type { Degree } from "./degrees";
+import { type Degree, hasThird } from "./degrees";
 import type { Chord } from "./parseChord";
 
-export type NamePart =
+type NamePart =
   | "major"
   | "minor"
   | "dominant"
@@ -101,15 +101,14 @@ function extendQuality(quality: Quality, degrees: Degree[]): Quality {
 /** The words of the name between root and bass: E7b9 gives dominant, seventh, flatNine. */
 export function listNameParts(chord: Chord): NamePart[] {
   const degrees = chord.tones.map((tone) => tone.degree);
-  const hasThird = degrees.includes("third") || degrees.includes("minorThird");
   const isSuspended = degrees.includes("second") || degrees.includes("fourth");
   const quality = extendQuality(findQuality(degrees, isSuspended), degrees);
   const parts = [...quality.parts];
   for (const degree of degrees) {
-    const part = degree === "fourth" && hasThird ? "addFour" : ADDITION_PARTS[degree];
+    const part = degree === "fourth" && hasThird(chord.tones) ? "addFour" : ADDITION_PARTS[degree];
     if (part && !quality.degrees.includes(degree)) parts.push(part);
   }
-  if (!hasThird && !isSuspended && quality !== POWER_CHORD) parts.push("noThird");
+  if (!hasThird(chord.tones) && !isSuspended && quality !== POWER_CHORD) parts.push("noThird");
   if (!FIFTHS.some((degree) => degrees.includes(degree))) parts.push("noFifth");
   return parts;
 }

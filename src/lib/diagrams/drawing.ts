@@ -2,7 +2,7 @@
 
 export const NECK_ORIENTATIONS = ["sideways", "upright"] as const;
 
-export type NeckOrientation = (typeof NECK_ORIENTATIONS)[number];
+type NeckOrientation = (typeof NECK_ORIENTATIONS)[number];
 
 export interface DrawingOptions {
   width: number;

@@ -1,4 +1,4 @@
-import { listStringNames, type Barre } from "@/lib/voicings";
+import { listStringNames, MUTED, OPEN, type Barre } from "@/lib/voicings";
 
 import {
   drawFingerNumber,
@@ -68,10 +68,10 @@ function drawStringMark(
   stringIndex: number,
 ): Shape[] {
   const paint = getNotePaint(variation, stringIndex);
-  if (fret < 0) {
+  if (fret === MUTED) {
     return drawMutedMark(neck, stringIndex);
   }
-  if (fret === 0) {
+  if (fret === OPEN) {
     const { markRadius: radius, markWidth: strokeWidth } = neck.metrics;
     return [
       { kind: "circle", ...getMarkCenter(neck, stringIndex), radius, stroke: paint, strokeWidth },
@@ -131,7 +131,8 @@ function drawLabels(
 
 export function drawFretboard(variation: FrettedVariation, options: DrawingOptions): Shape[] {
   const { frets, baseFret, barres } = variation.voicing;
-  const neck = computeNeckGeometry(options, frets.length, Math.max(...frets) - baseFret + 1);
+  const usedFretCount = Math.max(...frets) - baseFret + 1;
+  const neck = computeNeckGeometry(options, frets.length, usedFretCount);
   return [
     ...drawStrings(neck, variation),
     ...drawFretWires(neck, variation),

@@ -1,10 +1,5 @@
 export { getChordVariations, type ChordVariations, type SongVoicings } from "./chordVariations";
-export {
-  NECK_ORIENTATIONS,
-  type DrawingOptions,
-  type NeckOrientation,
-  type Shape,
-} from "./drawing";
+export { NECK_ORIENTATIONS, type DrawingOptions, type Shape } from "./drawing";
 export { drawVariation } from "./drawVariation";
 export { getInstrumentSetup, type InstrumentSetup } from "./instrumentSetup";
 export { replacePin, type PinnedVoicing } from "./pins";

@@ -40,7 +40,7 @@ const MAX_NECK_ASPECT_RATIO = 0.85;
 const DOT_RADIUS_PER_SPACING = 0.45;
 
 /** A point on the neck, the same for every hand and orientation. */
-export interface NeckPosition {
+interface NeckPosition {
   /** 0 is the nut or first drawn fret wire, and 0.5 the middle of the first drawn fret. */
   wireIndex: number;
   stringIndex: number;
@@ -86,9 +86,14 @@ export function computeNeckGeometry(
     bodyOffset = 0,
     bassOffset = 0,
   }: NeckPosition): Point {
-    const along = metrics.nutMargin + wireIndex * fretSpacing + bodyOffset;
-    const across = trebleEdge + neckWidth - stringIndex * stringSpacing + bassOffset;
-    const { x, y } = isSideways ? { x: along, y: across } : { x: width - across, y: along };
+    const sidewaysPoint = {
+      x: metrics.nutMargin + wireIndex * fretSpacing + bodyOffset,
+      y: trebleEdge + neckWidth - stringIndex * stringSpacing + bassOffset,
+    };
+    // An upright diagram is the sideways one rotated 90 degrees clockwise.
+    const { x, y } = isSideways
+      ? sidewaysPoint
+      : { x: width - sidewaysPoint.y, y: sidewaysPoint.x };
     return { x: options.isLeftHanded ? width - x : x, y };
   }
 

@@ -6,8 +6,8 @@ import { STANDARD_TUNINGS, type Tuning } from "./tunings";
 import type { ChordShape, Instrument } from "./types";
 
 /**
- * Three to eight variations of `symbol`, the usual one first, or null if it is not a chord.
- * `tuning` defaults to standard, and is ignored for piano.
+ * Three to eight variations of `symbol`, the usual one first. Returns null if it is not a chord or
+ * has no playable voicing. `tuning` defaults to standard, and is ignored for piano.
  */
 export function getChordShape(
   symbol: string,

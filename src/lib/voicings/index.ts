@@ -8,6 +8,7 @@ export {
   listStringNotes,
   type SoundingNote,
 } from "./describeVoicing";
+export { MUTED, OPEN } from "./fretted/frets";
 export { getChordShape } from "./getChordShape";
 export { type CapoRating, rateCapoPositions } from "./rateCapoPositions";
 export * from "./tunings";

@@ -69,12 +69,12 @@ export interface FrettedQuery {
   tuning: Tuning;
 }
 
-export interface FrettedChordShape extends FrettedQuery {
+interface FrettedChordShape extends FrettedQuery {
   name: string;
   variations: FrettedVoicing[];
 }
 
-export interface PianoChordShape {
+interface PianoChordShape {
   name: string;
   chord: Chord;
   instrument: "piano";

@@ -2,7 +2,7 @@ import { OPEN } from "./frets";
 import { getHandCost } from "./handCost";
 import { FINGERS, isUnobstructed, type Placement } from "./placements";
 
-/** Every ascending choice of fingers, indexed by the number of placements. */
+/** The ascending choices of fingers to compare, indexed by the number of placements. */
 const FINGER_COMBINATIONS = [
   [[]],
   [[1], [2], [3]],
@@ -34,13 +34,13 @@ function listSingleNotes(frets: number[]): Placement[] {
   return notes.sort((first, second) => first.fret - second.fret);
 }
 
-/** Merges `notes` of one fret. A flat finger also damps any open string on its treble side. */
+/** Merges `notes` of one fret. Returns null if the barre is obstructed or damps an open string. */
 function mergeIntoBarre(notes: Placement[], frets: number[]): Placement | null {
-  const first = notes[0];
-  const last = notes[notes.length - 1];
-  if (!first || !last || first === last || frets.includes(OPEN, first.firstStringIndex))
-    return null;
-  const barre = { ...first, lastStringIndex: last.lastStringIndex };
+  const firstNote = notes[0];
+  const lastNote = notes[notes.length - 1];
+  if (!firstNote || !lastNote || firstNote === lastNote) return null;
+  if (frets.includes(OPEN, firstNote.firstStringIndex)) return null;
+  const barre = { ...firstNote, lastStringIndex: lastNote.lastStringIndex };
   return isUnobstructed(barre, frets) ? barre : null;
 }
 

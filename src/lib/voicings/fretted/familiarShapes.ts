@@ -26,10 +26,18 @@ const BONUSES = {
 /** Greater than the number of distinct fret values. */
 const KEY_RADIX = 32;
 
-/** Encodes `frets` as an integer. A movable shape has the same key at every position. */
+/**
+ * Encodes `frets` as an integer with one digit for each string, 0 for muted. The leading 1 keeps
+ * string counts distinct. A movable shape has the same key at every position.
+ */
 function getShapeKey(frets: number[], kind: ShapeKind): number {
-  const origin = kind === "movable" ? getLowestFret(frets) : OPEN;
-  return frets.reduce((key, fret) => key * KEY_RADIX + (fret === MUTED ? 0 : fret - origin + 1), 1);
+  const originFret = kind === "movable" ? getLowestFret(frets) : OPEN;
+  let key = 1;
+  for (const fret of frets) {
+    const digit = fret === MUTED ? 0 : fret - originFret + 1;
+    key = key * KEY_RADIX + digit;
+  }
+  return key;
 }
 
 function indexShapes(kind: ShapeKind): Map<number, FamiliarShape[]> {
@@ -93,15 +101,22 @@ function findExactShape(frets: number[], query: FrettedQuery): FamiliarShape | u
   return findShapeOfKind(frets, query, "movable");
 }
 
-/** The table entry for `frets`. A guitar slash chord may add open bass strings, as D/A does. */
-export function findFamiliarShape(frets: number[], query: FrettedQuery): FamiliarShape | undefined {
-  let shape = findExactShape(frets, query);
-  if (!query.chord.bass || query.instrument !== "guitar") return shape;
+/** Mutes the open bass strings one by one: D/A x00232 gives the entry of D xx0232. */
+function findShapeAboveOpenBass(frets: number[], query: FrettedQuery): FamiliarShape | undefined {
+  const upperQuery = { ...query, chord: { ...query.chord, bass: null } };
   const upperFrets = [...frets];
-  let bassIndex = frets.findIndex((fret) => fret !== MUTED);
-  while (!shape && upperFrets[bassIndex] === OPEN) {
-    upperFrets[bassIndex++] = MUTED;
-    shape = findExactShape(upperFrets, { ...query, chord: { ...query.chord, bass: null } });
+  const bassIndex = frets.findIndex((fret) => fret !== MUTED);
+  for (let index = bassIndex; frets[index] === OPEN; index++) {
+    upperFrets[index] = MUTED;
+    const shape = findExactShape(upperFrets, upperQuery);
+    if (shape) return shape;
   }
-  return shape;
+  return undefined;
+}
+
+/** The table entry for `frets`. A guitar slash chord may add open bass strings to an entry. */
+export function findFamiliarShape(frets: number[], query: FrettedQuery): FamiliarShape | undefined {
+  const shape = findExactShape(frets, query);
+  if (shape || !query.chord.bass || query.instrument !== "guitar") return shape;
+  return findShapeAboveOpenBass(frets, query);
 }

@@ -12,6 +12,9 @@ const INDEX_STRETCH_COST = 1;
 const LITTLE_FINGER_STRETCH_COST = 1.5;
 const RING_FINGER_STRETCH_COST = 3;
 const REACH_COST_PER_STRING = 0.8;
+/** Strings that a finger reaches at no cost, beyond one string for each finger of distance. */
+const TREBLE_REACH_STRING_COUNT = 3;
+const BASS_REACH_STRING_COUNT = 1;
 
 /** One finger a fret costs nothing; two frets more than that is unplayable. */
 function getStretchCost(lower: Placement, upper: Placement): number {
@@ -26,8 +29,8 @@ function getStretchCost(lower: Placement, upper: Placement): number {
 function getReachCost(lower: Placement, upper: Placement): number {
   if (lower.finger === INDEX_FINGER && upper.finger !== LITTLE_FINGER) return 0;
   const fingerDistance = upper.finger - lower.finger;
-  const trebleLimit = fingerDistance + 3;
-  const bassLimit = upper.finger === LITTLE_FINGER ? fingerDistance : fingerDistance + 1;
+  const trebleLimit = fingerDistance + TREBLE_REACH_STRING_COUNT;
+  const bassLimit = fingerDistance + (upper.finger === LITTLE_FINGER ? 0 : BASS_REACH_STRING_COUNT);
   const stringDistance = upper.firstStringIndex - lower.firstStringIndex;
   const excessStringCount = Math.max(0, stringDistance - trebleLimit, -stringDistance - bassLimit);
   return excessStringCount * REACH_COST_PER_STRING;

@@ -10,12 +10,13 @@ interface StringNote {
   fret: number;
   isOpen: boolean;
   pitch: number;
+  /** The mask of the note's pitch class alone. */
   pitchClassBit: number;
 }
 
 /** Summary of the strings assigned so far. */
 interface SearchState {
-  /** Bit set of the required pitch classes that do not sound yet. */
+  /** The required pitch classes that do not sound yet, and their number. */
   missingMask: number;
   missingCount: number;
   soundingCount: number;
@@ -27,6 +28,7 @@ interface SearchState {
   canMuteInnerString: boolean;
 }
 
+/** A set of pitch classes as an integer, where bit n stands for pitch class n. */
 function toMask(notes: readonly SpelledNote[]): number {
   return notes.reduce((mask, note) => mask | (1 << note.pitchClass), 0);
 }
@@ -36,8 +38,8 @@ function listAllowedNotes(openPitch: number, allowedMask: number, maxFret: numbe
   for (let fret = OPEN; fret <= maxFret; fret++) {
     const pitch = openPitch + fret;
     const pitchClassBit = 1 << toPitchClass(pitch);
-    if (pitchClassBit & allowedMask)
-      notes.push({ fret, isOpen: fret === OPEN, pitch, pitchClassBit });
+    const isAllowed = (allowedMask & pitchClassBit) !== 0;
+    if (isAllowed) notes.push({ fret, isOpen: fret === OPEN, pitch, pitchClassBit });
   }
   return notes;
 }
@@ -50,15 +52,17 @@ function addNote(
   rules: SearchRules,
 ): SearchState | null {
   const highestFret = Math.max(state.highestFret, note.fret);
+  // An open string limits the position only on the treble side of a pressed string.
   const openStringMaxFret = highestFret > 0 ? rules.maxFretWithOpenTreble : state.maxFret;
   const maxFret = Math.min(
     state.maxFret,
     note.isOpen ? openStringMaxFret : note.fret + MAX_FRET_SPAN,
   );
   if (highestFret > maxFret || note.pitch < state.minPitch) return null;
+  const wasMissing = (state.missingMask & note.pitchClassBit) !== 0;
   return {
     missingMask: state.missingMask & ~note.pitchClassBit,
-    missingCount: state.missingCount - (state.missingMask & note.pitchClassBit ? 1 : 0),
+    missingCount: state.missingCount - (wasMissing ? 1 : 0),
     soundingCount: state.soundingCount + 1,
     highestFret,
     maxFret,
@@ -82,6 +86,7 @@ export function searchFrets(query: FrettedQuery, rules: SearchRules): number[][]
   const frets = tuning.map(() => MUTED);
   const results: number[][] = [];
 
+  /** Tries each note of one string. Later strings are muted in `frets` until they are visited. */
   function visitString(stringIndex: number, state: SearchState, canBeOpen: boolean): void {
     const notes = notesByString[stringIndex];
     if (!notes || state.missingCount > tuning.length - stringIndex) return;

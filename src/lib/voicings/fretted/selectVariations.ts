@@ -77,13 +77,9 @@ export function fillSelection(selection: Candidate[], candidates: Candidate[]): 
 
 /** From `candidates` sorted by cost: the cheapest, the familiar forms, then other positions. */
 export function selectVariations(candidates: Candidate[]): Candidate[] {
-  const cheapest = candidates.slice(0, 1);
-  const familiar = extendSelection(cheapest, candidates, isNewFamiliarShape, MAX_VARIATION_COUNT);
-  const comfortable = extendSelection(
-    familiar,
-    candidates,
-    isComfortableAlternative,
-    MAX_VARIATION_COUNT,
-  );
-  return fillSelection(comfortable, candidates);
+  let selection = candidates.slice(0, 1);
+  for (const isAccepted of [isNewFamiliarShape, isComfortableAlternative]) {
+    selection = extendSelection(selection, candidates, isAccepted, MAX_VARIATION_COUNT);
+  }
+  return fillSelection(selection, candidates);
 }

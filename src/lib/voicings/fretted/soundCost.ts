@@ -17,6 +17,7 @@ const LOW_SECOND_COST = 2;
 const WIDE_INTERVAL_COST = 1.5;
 /** C3. A second that starts below it sounds indistinct. */
 const LOW_INTERVAL_LIMIT_PITCH = 48;
+const MAJOR_SECOND_SEMITONES = 2;
 const MAJOR_TENTH_SEMITONES = 16;
 
 function getToneCost(tone: ChordTone, chord: Chord, isSounding: boolean): number {
@@ -37,7 +38,8 @@ function getIntervalCost(pitch: number, nextPitch: number): number {
   if (semitones < 0) return DESCENDING_INTERVAL_COST;
   if (semitones > MAJOR_TENTH_SEMITONES) return WIDE_INTERVAL_COST;
   if (semitones === 0) return UNISON_COST;
-  if (semitones <= 2 && pitch < LOW_INTERVAL_LIMIT_PITCH) return LOW_SECOND_COST;
+  const isSecond = semitones <= MAJOR_SECOND_SEMITONES;
+  if (isSecond && pitch < LOW_INTERVAL_LIMIT_PITCH) return LOW_SECOND_COST;
   return semitones === 1 ? SEMITONE_COST : 0;
 }
 

@@ -1,4 +1,4 @@
-import { type Chord, type ChordTone, type SpelledNote, toPitchClass } from "@/lib/chords";
+import { type Chord, type ChordTone, hasThird, type SpelledNote, toPitchClass } from "@/lib/chords";
 import type { PianoVoicingKind } from "@/lib/voicings/types";
 
 import { isComfortableForRightHand, MAX_KEYS_PER_HAND } from "./pianoFingers";
@@ -16,8 +16,7 @@ const INVERSION_KINDS: PianoVoicingKind[] = [
 
 /** The tones in the order in which inversions put them lowest. An added fourth counts as an 11th. */
 export function listTonesInInversionOrder({ tones }: Chord): ChordTone[] {
-  const hasThird = tones.some(({ degree }) => degree === "third" || degree === "minorThird");
-  const addedTones = tones.filter(({ degree }) => hasThird && degree === "fourth");
+  const addedTones = tones.filter(({ degree }) => degree === "fourth" && hasThird(tones));
   return [...tones.filter((tone) => !addedTones.includes(tone)), ...addedTones];
 }
 

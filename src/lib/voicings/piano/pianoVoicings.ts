@@ -43,13 +43,9 @@ function combineHands(chord: Chord, leftKeys: number[], rightKeys: number[]): Pi
     HIGHEST_LEFT_HAND_KEY,
     Math.min(...rightKeys) - MIN_HAND_DISTANCE_SEMITONES,
   );
-  const distance = maxKey - Math.max(...leftKeys);
-  const shift = distance - toPitchClass(distance);
-  return createPianoVoicing(
-    chord,
-    leftKeys.map((key) => key + shift),
-    rightKeys,
-  );
+  const octaveShift = Math.floor((maxKey - Math.max(...leftKeys)) / SEMITONES_PER_OCTAVE);
+  const shiftedKeys = leftKeys.map((key) => key + octaveShift * SEMITONES_PER_OCTAVE);
+  return createPianoVoicing(chord, shiftedKeys, rightKeys);
 }
 
 function listOneHandVoicings(chord: Chord, tones: ChordTone[]): PianoVoicing[] {
@@ -72,6 +68,7 @@ function listTwoHandVoicings(chord: Chord, tones: ChordTone[]): PianoVoicing[] {
   const bass = chord.bass ?? chord.root;
   const upperTones = listUpperTones(chord, tones, bass);
   const requiredTones = upperTones.filter((tone) => !tone.isOptional);
+  // Required tones beyond the right hand's five fingers join the bass.
   const overflowTones = requiredTones.slice(0, -MAX_KEYS_PER_HAND);
   const leftKeys = stackNotes(
     [bass, ...overflowTones].slice(0, MAX_KEYS_PER_HAND),
