@@ -5,12 +5,15 @@ from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO, join_room
+from socketio import RedisManager
 from sqlalchemy.exc import SQLAlchemyError
 
 from fretleaf.accounts.errors import TokenNotValidError
-from fretleaf.accounts.sessions import Identity, authenticate_token, list_other_session_ids
+from fretleaf.accounts.sessions import authenticate_token
 
 CHANGE_EVENT = "changed"
+# A push waits for its event to be published, which is tried twice.
+REDIS_TIMEOUT_SECONDS = 1
 
 ENGINE_OPTIONS: dict[str, Any] = {
     # Without long polling, a load balancer needs no sticky sessions.
@@ -38,19 +41,23 @@ def handle_connect(auth: object = None) -> bool:
     return True
 
 
-def notify_other_sessions(identity: Identity) -> None:
-    rooms = [build_room_name(session_id) for session_id in list_other_session_ids(identity)]
+def notify_sessions(session_ids: list[UUID]) -> None:
+    rooms = [build_room_name(session_id) for session_id in session_ids]
     # Socket.IO treats an empty list of rooms as a broadcast.
     if rooms:
         current_app.extensions["socketio"].emit(CHANGE_EVENT, to=rooms)
 
 
 def register_notifications(app: Flask) -> None:
-    socket_server = SocketIO(
-        app,
-        async_mode="gevent",
-        message_queue=app.config["REDIS_URL"],
+    client_manager = RedisManager(
+        app.config["REDIS_URL"],
         channel=f"{app.config['REDIS_KEY_PREFIX']}:socketio",
-        **ENGINE_OPTIONS,
+        redis_options={
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+    )
+    socket_server = SocketIO(
+        app, async_mode="gevent", client_manager=client_manager, **ENGINE_OPTIONS
     )
     socket_server.on_event("connect", handle_connect)

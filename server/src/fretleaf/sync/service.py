@@ -4,12 +4,12 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from fretleaf.accounts.sessions import Identity
+from fretleaf.accounts.sessions import Identity, list_other_session_ids
 from fretleaf.extensions import db
 from fretleaf.sync import repository
 from fretleaf.sync.changes import Changes, dump_changes, load_changes
 from fretleaf.sync.merge import merge_pushes
-from fretleaf.sync.notifications import notify_other_sessions
+from fretleaf.sync.notifications import notify_sessions
 from fretleaf.sync.paging import read_page
 from fretleaf.sync.records import (
     Push,
@@ -62,10 +62,11 @@ def sync_records(
     version = repository.advance_version(identity.user_id)
     page = read_page(identity.user_id, convert_to_version(since) if since else 0, version)
     push_result = apply_pushes(identity.user_id, pushes, version)
+    outdated_session_ids = list_other_session_ids(identity) if push_result.has_changed else []
+    # Also returns the connection to the pool, so that a slow Redis cannot exhaust the pool.
     db.session.commit()
 
-    if push_result.has_changed:
-        notify_other_sessions(identity)
+    notify_sessions(outdated_session_ids)
     records = page.records | push_result.records
     # A device stores what it pushes, so it is not sent the same records back.
     response_records = omit_unchanged_pushes(records, pushes) if device_id else records.values()
