@@ -12,6 +12,14 @@ def test_unknown_path_has_the_json_error_shape(client):
     assert response.json["code"] == "not_found"
 
 
+def test_validation_error_has_a_stable_code(client):
+    assert client.get("/songs").json["code"] == "unprocessable_entity"
+
+
+def test_oversized_body_has_a_stable_code(client):
+    assert client.post("/songs/batch", json="x" * 20_000).json["code"] == "request_entity_too_large"
+
+
 def test_wrong_method_keeps_the_allow_header(client):
     assert "GET" in client.post("/health").headers["Allow"]
 

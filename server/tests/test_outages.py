@@ -49,6 +49,13 @@ def test_api_answers_503_without_postgresql_and_recovers(client, import_songs, d
     assert statuses == [200, 503, 200]
 
 
+def test_log_names_the_cause_of_a_503(client, database_url, caplog):
+    with refuse_connections(database_url):
+        client.get("/health")
+
+    assert "is not currently accepting connections" in caplog.text
+
+
 def test_command_names_the_setting_without_postgresql(import_songs, database_url):
     with refuse_connections(database_url):
         result = import_songs({"title": "Ferry"})

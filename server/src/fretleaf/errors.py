@@ -3,11 +3,18 @@
 from http import HTTPStatus
 from typing import Any
 
+from celery.exceptions import OperationalError as BrokerError
 from flask import Flask, Response, current_app, jsonify, request
 from marshmallow import Schema, fields
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
+
+# Any other status takes its code from its HTTPStatus name. Python 3.13 renamed these.
+CODES_BY_STATUS = {
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "request_entity_too_large",
+    HTTPStatus.UNPROCESSABLE_ENTITY: "unprocessable_entity",
+}
 
 
 class ErrorSchema(Schema):
@@ -43,9 +50,8 @@ def handle_http_error(error: HTTPException) -> Response:
     status = HTTPStatus(default_response.status_code)
     # webargs attaches its validation messages to the exception as `data`.
     details = getattr(error, "data", {}).get("messages")
-    response = build_error_response(
-        status, status.name.lower(), error.description or status.phrase, details
-    )
+    code = CODES_BY_STATUS.get(status, status.name.lower())
+    response = build_error_response(status, code, error.description or status.phrase, details)
     # Keeps headers such as Allow and Retry-After.
     for name, value in default_response.headers:
         response.headers.setdefault(name, value)
@@ -58,10 +64,18 @@ def handle_oversized_body(error: RequestEntityTooLarge) -> Response:
 
 
 def handle_database_outage(error: Exception) -> Response:
-    current_app.logger.error("PostgreSQL is unavailable: %s", type(error).__name__)
-    return build_error_response(
-        HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", "The database is unavailable."
-    )
+    return report_outage("The database is unavailable.", error)
+
+
+def handle_broker_outage(error: Exception) -> Response:
+    return report_outage("The task queue is unavailable.", error)
+
+
+def report_outage(message: str, error: Exception) -> Response:
+    """Log the cause, which names hosts and users, and give the client only `message`."""
+    cause = str(error).partition("\n")[0]
+    current_app.logger.error("%s %s", message, cause)
+    return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", message)
 
 
 def register_error_handlers(app: Flask) -> None:
@@ -70,3 +84,4 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(RequestEntityTooLarge, handle_oversized_body)
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(PoolTimeoutError, handle_database_outage)
+    app.register_error_handler(BrokerError, handle_broker_outage)

@@ -16,8 +16,3 @@ class TooManyAttemptsError(DomainError):
 class TokenNotValidError(DomainError):
     status = HTTPStatus.UNAUTHORIZED
     code = "token_not_valid"
-
-
-class MailQueueUnavailableError(DomainError):
-    status = HTTPStatus.SERVICE_UNAVAILABLE
-    code = "service_unavailable"

@@ -1,10 +1,8 @@
 from typing import Any
 
 from celery import shared_task
-from celery.exceptions import OperationalError as BrokerError
 
 from fretleaf.accounts.codes import CODE_LIFETIME
-from fretleaf.accounts.errors import MailQueueUnavailableError
 from fretleaf.accounts.mail import build_code_message, send_message
 
 # The delay doubles from 1 s, so the last retry still falls within the code's lifetime.
@@ -27,7 +25,4 @@ def send_sign_in_code(email: str, code: str) -> None:
 
 
 def enqueue_sign_in_code(email: str, code: str) -> None:
-    try:
-        send_sign_in_code.apply_async((email, code), **REDACTION_OPTIONS)
-    except BrokerError as error:
-        raise MailQueueUnavailableError("The mail queue is unavailable.") from error
+    send_sign_in_code.apply_async((email, code), **REDACTION_OPTIONS)

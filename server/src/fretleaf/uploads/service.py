@@ -19,11 +19,6 @@ class UploadNotFoundError(DomainError):
     code = "upload_not_found"
 
 
-class ImportQueueUnavailableError(DomainError):
-    status = HTTPStatus.SERVICE_UNAVAILABLE
-    code = "service_unavailable"
-
-
 def create_upload(file: FileStorage) -> Upload:
     upload = Upload(id=uuid4(), file_name=file.filename)
     db.session.add(upload)
@@ -31,12 +26,9 @@ def create_upload(file: FileStorage) -> Upload:
     try:
         store_file(upload, file)
         import_upload.delay(upload.id)
-    except OSError:
+    except (OSError, BrokerError):
         delete_upload(upload)
         raise
-    except BrokerError as error:
-        delete_upload(upload)
-        raise ImportQueueUnavailableError("The import queue is unavailable.") from error
     return upload
 
 
