@@ -1,20 +1,24 @@
 """A blueprint whose routes take a JSON body of limited size."""
 
+import json
+
 from flask import Request, request
 from flask_smorest import Blueprint
 from marshmallow import Schema
 from webargs.flaskparser import FlaskParser
-from werkzeug.exceptions import BadRequest
+from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 
 class JsonBodyParser(FlaskParser):
     """Refuses a body that is not JSON. The default parser reads such a body as an empty object."""
 
     def load_json(self, req: Request, schema: Schema) -> object:
+        if not req.is_json:
+            raise UnsupportedMediaType("The Content-Type must be application/json.")
         try:
-            return req.get_json()
-        except RecursionError:
-            raise BadRequest("The JSON body is nested too deeply.") from None
+            return json.loads(req.get_data())
+        except (ValueError, RecursionError) as error:
+            raise BadRequest(f"The body is not valid JSON: {error}") from None
 
 
 def create_json_blueprint(name: str, description: str, max_body_bytes: int) -> Blueprint:

@@ -77,6 +77,14 @@ def test_oversized_batch_body_names_the_limit(client):
     assert response.json["message"] == "The request body exceeds 16384 bytes."
 
 
+def test_malformed_batch_body_names_the_position(client):
+    response = client.post("/songs/batch", data='{"ids": ', content_type="application/json")
+
+    assert response.json["message"] == (
+        "The body is not valid JSON: Expecting value: line 1 column 9 (char 8)"
+    )
+
+
 def test_removed_song_is_song_not_found(client, import_songs, run_catalog_command):
     import_songs(FERRY)
 
