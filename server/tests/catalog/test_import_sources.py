@@ -62,8 +62,12 @@ def test_source_without_songs_fails(import_files):
     assert result.exit_code == 1
 
 
-def test_utf8_entry_name_without_its_flag_is_decoded(import_file, search_titles):
-    archive = build_archive({"Caf__ Ferry.txt": "[C]row"}).replace(b"__", "é".encode())
+@pytest.mark.parametrize(("placeholder", "encoding"), [("Caf__", "utf-8"), ("Caf_", "cp437")])
+def test_entry_name_without_the_utf8_flag_is_decoded(
+    import_file, search_titles, placeholder, encoding
+):
+    ascii_archive = build_archive({f"{placeholder} Ferry.txt": "[C]row"})
+    archive = ascii_archive.replace(placeholder.encode(), "Café".encode(encoding))
 
     import_file("songs.zip", archive)
 

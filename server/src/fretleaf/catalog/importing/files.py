@@ -11,12 +11,11 @@ from zipfile import BadZipFile, ZipFile, ZipInfo
 import click
 
 from fretleaf.catalog.importing.records import InvalidSourceError, Source
-from fretleaf.catalog.importing.text import decode_text
 
 ARCHIVE_EXTENSION = ".zip"
-UTF8_NAME_FLAG = 0x800
 MAX_ARCHIVE_ENTRY_COUNT = 100_000
-MAX_ARCHIVE_INDEX_BYTES = 200 * MAX_ARCHIVE_ENTRY_COUNT
+INDEX_BYTES_PER_ENTRY = 200
+MAX_ARCHIVE_INDEX_BYTES = INDEX_BYTES_PER_ENTRY * MAX_ARCHIVE_ENTRY_COUNT
 MAX_UNPACKED_BYTES = 8 * 1024**3
 
 
@@ -65,9 +64,10 @@ def list_archive_files(path: Path, root: PurePosixPath) -> Iterator[SourceFile]:
 
 def read_entry_name(entry: ZipInfo) -> str:
     """ZipFile reads a name without the UTF-8 flag as CP437, but macOS omits that flag."""
-    if entry.flag_bits & UTF8_NAME_FLAG or entry.filename.isascii():
+    try:
+        return entry.filename.encode("cp437").decode("utf-8")
+    except UnicodeError:
         return entry.filename
-    return decode_text(entry.filename.encode("cp437", "replace")) or entry.filename
 
 
 def open_archive(stream: ArchiveStream) -> ZipFile:
