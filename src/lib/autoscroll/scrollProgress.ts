@@ -4,6 +4,8 @@ const POINTS_PER_SECOND_PER_SPEED = 8;
 const MS_PER_SECOND = 1000;
 /** Covers the scroll view's rounding of an offset to whole pixels. */
 const OFFSET_TOLERANCE = 4;
+/** A scroll view stops short of a fractional `maxOffset`. */
+const END_TOLERANCE = 1;
 
 interface ScrollViewState {
   offset: number;
@@ -19,7 +21,7 @@ export interface ScrollProgress {
 
 /** Starts from the current offset, or from the top if the sheet is at its end. */
 export function startScroll({ offset, maxOffset }: ScrollViewState): ScrollProgress {
-  const isAtEnd = maxOffset - offset <= 1;
+  const isAtEnd = maxOffset - offset <= END_TOLERANCE;
   return { targetOffset: isAtEnd ? 0 : offset, reportedOffset: offset };
 }
 

@@ -8,6 +8,7 @@ export const REPEAT_COUNT = "(?:[x×] ?\\d{1,2}|\\d{1,2} ?[x×])";
 
 const MAX_CHORD_LENGTH = 32;
 const ROOT_PATTERN = /^\(?[A-Ha-h]/;
+const LOWERCASE_ROOT_PATTERN = /^\(?[a-h]/;
 const LOWERCASE_NOTE_PATTERN = /^[a-h]|\/[a-h](?=[#b♯♭]?$)/g;
 /** A neck position such as `(III)` or a repeat count, then footnote marks, punctuation or strums. */
 const MARKS = `(?:\\((?:[IVX]+|${REPEAT_COUNT})\\))?[*~'†!?,.↓↑]*`;
@@ -19,7 +20,7 @@ const NO_CHORD_PATTERN = /^\(?n\.?c\.?\)?$/i;
 const REPEAT_COUNT_PATTERN = new RegExp(`^[([]?${REPEAT_COUNT}[)\\]]?$`, "i");
 const PUNCTUATION_PATTERN = /^[-–—|:/\\.,%*~=_^<>()…→]+$/;
 
-export interface DecoratedChord {
+interface DecoratedChord {
   prefix: string;
   core: string;
   suffix: string;
@@ -48,7 +49,7 @@ export function readChordToken(text: string): SheetChord | null {
 }
 
 export function hasLowercaseRoot(text: string): boolean {
-  return /^\(?[a-h]/.test(text);
+  return LOWERCASE_ROOT_PATTERN.test(text);
 }
 
 export function isBar(token: SheetChord): boolean {

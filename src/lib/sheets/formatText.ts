@@ -6,7 +6,7 @@ import type { Sheet } from "./types";
 const LEFT_TO_RIGHT_MARK = "\u200e";
 const RIGHT_TO_LEFT_MARK = "\u200f";
 
-export interface ShareHeader {
+interface ShareHeader {
   title: string;
   artist?: string | null;
   /** Localized facts for the line below the title, such as `["Key: A", "Capo 2"]`. */

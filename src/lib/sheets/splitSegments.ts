@@ -12,8 +12,9 @@ export function splitSegments(chords: PositionedChord[], lyrics: string): Segmen
     // A chord above the right half of a wide character belongs to that character.
     const end = cells[column] === "" ? column - 1 : column;
     const padding = " ".repeat(Math.max(0, end - Math.max(start, cells.length)));
-    if (chord || end > start)
+    if (chord || end > start) {
       segments.push({ chord, text: sliceCells(cells, start, end) + padding });
+    }
     chord = { text, symbol };
     start = end;
   }

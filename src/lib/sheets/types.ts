@@ -47,7 +47,7 @@ export interface SheetMetadata {
   capo: number;
 }
 
-export interface FretDefinition {
+interface FretDefinition {
   symbol: string;
   /** Absolute frets, one a string, with -1 for muted. */
   frets: number[];
@@ -55,7 +55,7 @@ export interface FretDefinition {
   fingers?: number[];
 }
 
-export interface KeyboardDefinition {
+interface KeyboardDefinition {
   symbol: string;
   /** Semitones above the chord's root, as ChordPro defines them. */
   keys: number[];

@@ -1,3 +1,3 @@
 export { MAX_FILE_BYTES, readSongFile } from "./readSongFile";
-export type { FileRefusal, SongFields, SongFileResult } from "./types";
-export { type SongFile, writeSongFile } from "./writeSongFile";
+export type { FileRefusal, SongFields } from "./types";
+export { writeSongFile } from "./writeSongFile";

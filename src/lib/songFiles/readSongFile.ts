@@ -19,8 +19,9 @@ const MAX_CONTROL_CHARACTER_SHARE = 0.02;
  * Reads a ChordPro, OnSong or plain text file into its songs, or gives the reason for refusing it.
  */
 export function readSongFile(fileName: string, bytes: Uint8Array): SongFileResult {
-  if (bytes.length > MAX_FILE_BYTES)
+  if (bytes.length > MAX_FILE_BYTES) {
     return refuseFile({ reason: "fileTooLarge", limit: MAX_FILE_BYTES });
+  }
 
   const text = decodeText(bytes);
   if (!isPlainText(text)) return refuseFile({ reason: "notText" });
@@ -46,7 +47,8 @@ function isPlainText(text: string): boolean {
 function checkLimits({ title, artist, body }: SongFields): FileRefusal | null {
   if (body.length > MAX_BODY_LENGTH) return { reason: "bodyTooLong", limit: MAX_BODY_LENGTH };
   if (title.length > MAX_TITLE_LENGTH) return { reason: "titleTooLong", limit: MAX_TITLE_LENGTH };
-  if (artist && artist.length > MAX_ARTIST_LENGTH)
+  if (artist && artist.length > MAX_ARTIST_LENGTH) {
     return { reason: "artistTooLong", limit: MAX_ARTIST_LENGTH };
+  }
   return null;
 }

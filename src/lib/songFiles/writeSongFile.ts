@@ -13,7 +13,7 @@ const MAX_STEM_LENGTH = 60;
 const UNSAFE_CHARACTER_PATTERN = /[/\\:*?"<>|#%[\]{}^`\p{Cc}\p{Cf}]/gu;
 const WINDOWS_DEVICE_PATTERN = /^(?:con|prn|aux|nul|com\d|lpt\d)(?:\.|$)/i;
 
-export interface SongFile {
+interface SongFile {
   fileName: string;
   text: string;
 }

@@ -1,5 +1,5 @@
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const PUNCTUATION = /[^\p{L}\p{M}\p{N}\s]/gu;
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+const PUNCTUATION_PATTERN = /[^\p{L}\p{M}\p{N}\s]/gu;
 
 /** Letters that Unicode normalization does not decompose into a base letter and a mark. */
 const BASE_LETTERS: Record<string, string> = {
@@ -11,16 +11,16 @@ const BASE_LETTERS: Record<string, string> = {
   œ: "oe",
   ı: "i",
 };
-const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join("")}]`, "g");
+const UNDECOMPOSED_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join("")}]`, "g");
 
 /** Removes case, accents and punctuation: "Don't Café" gives "dont cafe". */
 export function normalizeText(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
-    .replace(COMBINING_MARKS, "")
-    .replace(UNDECOMPOSED_LETTERS, (letter) => BASE_LETTERS[letter] ?? letter)
-    .replace(PUNCTUATION, "")
+    .replace(COMBINING_MARK_PATTERN, "")
+    .replace(UNDECOMPOSED_LETTER_PATTERN, (letter) => BASE_LETTERS[letter] ?? letter)
+    .replace(PUNCTUATION_PATTERN, "")
     .trim();
 }
 

@@ -1,6 +1,6 @@
 export const SONG_TYPES = ["chords", "tab"] as const;
 
-export type SongType = (typeof SONG_TYPES)[number];
+type SongType = (typeof SONG_TYPES)[number];
 
 /** What a list row shows of a song. `artist` is "" when the song has none. */
 export interface SongSummary {

@@ -10,8 +10,9 @@ import type { PositionedChord, TabStaff } from "@/lib/sheets/types";
 
 import { separateChords } from "./alignChordLines";
 import { ChordQueue } from "./ChordQueue";
+import { findSystemEnd } from "./findSystemEnd";
 import { type AlignedLine, createPairRows } from "./pairRows";
-import { findSystemEnd, splitStaffLines, type StaffLine } from "./staffLines";
+import { splitStaffLines, type StaffLine } from "./splitStaffLines";
 import type { PlainRow } from "./types";
 import { wrapLine, wrapText } from "./wrapLine";
 

@@ -12,7 +12,7 @@ export interface Directive {
 }
 
 /** A `#` line, which ChordPro keeps in the file and does not display. */
-export interface SourceComment {
+interface SourceComment {
   kind: "sourceComment";
   source: string;
 }
