@@ -55,6 +55,13 @@ def test_hidden_files_are_ignored(import_files):
     assert result.stdout == "Done: 1 added, 0 updated, 0 unchanged, 0 refused, 0 skipped\n"
 
 
+@pytest.mark.parametrize("title", ["...And the Ferry", ".45 Ferry"])
+def test_title_that_starts_with_a_dot_is_not_hidden(import_files, search_titles, title):
+    import_files({f"{title}.txt": "[C]row"})
+
+    assert search_titles("ferry") == [title]
+
+
 def test_source_without_songs_fails(import_files):
     result = import_files({"cover.png": b"\x89PNG"})
 

@@ -2,6 +2,7 @@
 
 import io
 import os
+import re
 from collections.abc import Callable, Iterator
 from functools import partial
 from pathlib import Path, PurePosixPath
@@ -13,6 +14,8 @@ import click
 from fretleaf.catalog.importing.records import InvalidSourceError, Source
 
 ARCHIVE_EXTENSION = ".zip"
+# Matches ".git" and "._a.cho", but not a title such as "...And the Ferry" or ".45 Blues".
+HIDDEN_NAME_PREFIX = re.compile(r"\.[^.\d]")
 MAX_ARCHIVE_ENTRY_COUNT = 100_000
 INDEX_BYTES_PER_ENTRY = 200
 MAX_ARCHIVE_INDEX_BYTES = INDEX_BYTES_PER_ENTRY * MAX_ARCHIVE_ENTRY_COUNT
@@ -94,4 +97,4 @@ def build_entry_count_error() -> InvalidSourceError:
 
 
 def is_hidden(name: str) -> bool:
-    return name == "__MACOSX" or (name.startswith(".") and name not in (".", ".."))
+    return name == "__MACOSX" or HIDDEN_NAME_PREFIX.match(name) is not None
