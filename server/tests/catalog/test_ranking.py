@@ -2,7 +2,7 @@ import pytest
 
 from fretleaf.catalog.importing.records import Source
 from fretleaf.catalog.importing.service import CatalogImport
-from fretleaf.catalog.ranking import lock_catalog
+from fretleaf.catalog.locking import lock_catalog
 from tests.catalog.fixtures import format_json_lines
 
 FIRST_TIER_SONGS = [{"title": "A", "ratingCount": 50}] * 16_000

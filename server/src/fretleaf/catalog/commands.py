@@ -10,7 +10,7 @@ from sqlalchemy.exc import OperationalError
 
 from fretleaf.catalog.importing.records import InvalidSourceError, Source
 from fretleaf.catalog.importing.service import CatalogImport
-from fretleaf.catalog.ranking import lock_catalog
+from fretleaf.catalog.locking import lock_catalog
 from fretleaf.catalog.service import SongNotFoundError, remove_songs
 
 catalog_commands = AppGroup("catalog", help="Maintain the song catalog.")

@@ -1,8 +1,10 @@
 from celery import shared_task
 
-from fretleaf.catalog import ranking
+from fretleaf.catalog.locking import lock_catalog
+from fretleaf.catalog.ranking import update_tiers
 
 
 @shared_task
 def rank_catalog() -> None:
-    ranking.rank_catalog()
+    with lock_catalog() as connection:
+        update_tiers(connection)

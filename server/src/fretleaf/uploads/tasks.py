@@ -9,7 +9,7 @@ from sqlalchemy.exc import OperationalError
 
 from fretleaf.catalog.importing.records import ImportCounts, InvalidSourceError, Source
 from fretleaf.catalog.importing.service import CatalogImport
-from fretleaf.catalog.ranking import lock_catalog
+from fretleaf.catalog.locking import lock_catalog
 from fretleaf.extensions import db
 from fretleaf.uploads.models import Upload, UploadStatus
 from fretleaf.uploads.storage import get_report_path, get_source_path
