@@ -16,7 +16,13 @@ MAX_HEADING_LINE_COUNT = 2
 
 
 def read_heading_fields(text: str, file_stem: str) -> dict[str, str]:
-    """Prefer labelled lines, then an "Artist - Title" file name, the opening lines, any name."""
+    """Take each field from the first of these sources that has it.
+
+    1. A labelled line, such as "Title: Ferry".
+    2. A `file_stem` of the form "Artist - Title".
+    3. The opening lines of `text`.
+    4. Any `file_stem`, as the title.
+    """
     lines = (" ".join(line.split()) for line in text.strip().splitlines())
     preamble = list(takewhile(lambda line: not has_notation(line), lines))
     name_fields = read_file_name(file_stem)
@@ -55,7 +61,7 @@ def read_labelled_lines(preamble: list[str]) -> dict[str, str]:
 
 
 def is_name(line: str) -> bool:
-    other_lines = (LABELLED_LINE, SECTION_LINE, SETTING_LINE, CREDIT_LINE)
-    if any(pattern.fullmatch(line) for pattern in other_lines):
+    non_name_patterns = (LABELLED_LINE, SECTION_LINE, SETTING_LINE, CREDIT_LINE)
+    if any(pattern.fullmatch(line) for pattern in non_name_patterns):
         return False
     return any(character.isalnum() for character in line)

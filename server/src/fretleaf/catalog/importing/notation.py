@@ -8,10 +8,12 @@ CHORD = re.compile(rf"{ROOT}{SUFFIX}(?:/(?:{ROOT}|\d+))?")
 BRACKETED_CHORD = re.compile(rf"\[{CHORD.pattern}\]")
 
 STRING_NAME = r"[A-Ha-h1-8][#b]?\d?"
+SPACE = r"[^\S\n]"
+STRING_LABEL = rf"{STRING_NAME}{SPACE}?[|:\[-]"
+STAFF_START = rf"(?:{STRING_LABEL}|\|)[|:]*+"
+FRETS_THEN_DASH = r"[^\s-]{0,8}-"
 # Matches "e|--3--", "G-2h4--" and "|-0-0-", but not a rule made of dashes alone.
-STAFF_LINE = re.compile(
-    rf"^[^\S\n]*+(?:{STRING_NAME}[^\S\n]?[|:\[-]|\|)[|:]*+(?:[^\s-]{{0,8}}-){{3}}", re.MULTILINE
-)
+STAFF_LINE = re.compile(rf"^{SPACE}*+{STAFF_START}(?:{FRETS_THEN_DASH}){{3}}", re.MULTILINE)
 # A tab has four or more staff lines under a chord line; a chord sheet quotes a riff at most.
 TAB_STAFF_LINES_PER_CHORD_LINE = 2
 

@@ -39,15 +39,20 @@ def parse_sheets(text: str, path: str) -> Iterator[SourceRow | Rejection]:
 
 def split_songs(text: str) -> dict[int, str]:
     """Split `text` at each {new_song}. Returns the bodies by the number of their first line."""
-    song_lines: list[str] = []
-    songs = {1: song_lines}
+    lines_by_start: dict[int, list[str]] = {}
+    start_line_number = 1
     for line_number, line in enumerate(text.split("\n"), start=1):
         if NEW_SONG_DIRECTIVE.fullmatch(line):
-            song_lines = songs[line_number + 1] = []
+            start_line_number = line_number + 1
         else:
-            song_lines.append(line)
-    bodies = {number: "\n".join(lines).lstrip("\n").rstrip() for number, lines in songs.items()}
+            lines_by_start.setdefault(start_line_number, []).append(line)
+    bodies = {number: join_body_lines(lines) for number, lines in lines_by_start.items()}
     return {number: body for number, body in bodies.items() if body}
+
+
+def join_body_lines(lines: list[str]) -> str:
+    """Keep the first line's indentation, which aligns its chords with the lyrics."""
+    return "\n".join(lines).lstrip("\n").rstrip()
 
 
 def parse_sheet(body: str, location: Location) -> SourceRow | Rejection:
@@ -63,7 +68,7 @@ def read_directive_fields(body: str) -> dict[str, str]:
     values_by_name = read_directives(body)
     fields = {}
     for field, names in DIRECTIVES_BY_FIELD.items():
-        values = next((values_by_name[name] for name in names if name in values_by_name), None)
+        values = [value for name in names for value in values_by_name.get(name, [])]
         if values:
             fields[field] = values[0]
     # ChordPro names each of several artists in a directive of its own.

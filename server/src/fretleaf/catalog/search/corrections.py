@@ -31,8 +31,9 @@ class Correction(NamedTuple):
 def find_corrections(connection: Connection, words: list[str]) -> list[Correction]:
     """Correct the words that no song has. If songs have them all, any of them may be the typo."""
     known_words = filter_known_words(connection, words)
-    suspects = (set(words) - known_words) or known_words
-    edits_by_word = {word: list_edits(word) for word in suspects if is_correctable(word)}
+    unknown_words = set(words) - known_words
+    candidate_words = unknown_words or known_words
+    edits_by_word = {word: list_edits(word) for word in candidate_words if is_correctable(word)}
     known_edits = filter_known_words(connection, chain(*edits_by_word.values()))
     corrections = [
         Correction(word, word in known_words, edits & known_edits)
@@ -47,10 +48,14 @@ def is_correctable(word: str) -> bool:
 
 def limit_corrections(corrections: list[Correction]) -> list[Correction]:
     """Leave the most ambiguous words uncorrected, to stay within MAX_ALTERNATIVE_COUNT."""
-    kept = sorted(corrections, key=lambda correction: len(correction.alternatives))
-    while sum(len(correction.alternatives) for correction in kept) > MAX_ALTERNATIVE_COUNT:
-        kept.pop()
-    return kept
+    kept_corrections = []
+    alternative_count = 0
+    for correction in sorted(corrections, key=lambda correction: len(correction.alternatives)):
+        alternative_count += len(correction.alternatives)
+        if alternative_count > MAX_ALTERNATIVE_COUNT:
+            break
+        kept_corrections.append(correction)
+    return kept_corrections
 
 
 def list_edits(word: str) -> set[str]:

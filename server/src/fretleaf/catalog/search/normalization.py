@@ -4,8 +4,12 @@ import unicodedata
 
 import regex
 
+DIACRITICS = r"\u0300-\u036f"
+HEBREW_POINTS = r"\u0591-\u05bd"
+ARABIC_VOWELS = r"\u064b-\u0652"
+VARIATION_SELECTORS = r"\ufe00-\ufe0f"
 # Only the marks that people omit when typing. Kana voicing and Indic vowel signs stay.
-OPTIONAL_MARK = regex.compile(r"[\u0300-\u036f\u0591-\u05bd\u064b-\u0652\ufe00-\ufe0f]")
+OPTIONAL_MARK = regex.compile(f"[{DIACRITICS}{HEBREW_POINTS}{ARABIC_VOWELS}{VARIATION_SELECTORS}]")
 APOSTROPHE = regex.compile(r"['`\u00b4\u2018\u2019\u02bb\u02bc]")
 WORD = regex.compile(r"[\p{L}\p{N}\p{M}]+")
 # Characters that Unicode does not decompose.
