@@ -78,13 +78,15 @@ def record_attempt(email: str, code: str) -> bool | None:
     return has_matched
 
 
+def is_email_locked(email: str) -> bool:
+    return bool(db.session.scalar(select(IS_LOCKED).where(SignInCode.email == email)))
+
+
 def consume_code(email: str, code: str) -> None:
-    """Use up `code`. Raises `CodeNotValidError` or `TooManyAttemptsError`."""
+    """Invalidate `code` if it matches. Raises `CodeNotValidError` or `TooManyAttemptsError`."""
     has_matched = record_attempt(email, code)
     if has_matched:
         return
-    if has_matched is None and db.session.scalar(
-        select(IS_LOCKED).where(SignInCode.email == email)
-    ):
+    if has_matched is None and is_email_locked(email):
         raise TooManyAttemptsError("The attempt limit for this code or email is reached.")
     raise CodeNotValidError("The code is wrong, expired or already used.")

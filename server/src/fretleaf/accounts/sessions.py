@@ -6,7 +6,7 @@ from uuid import UUID
 
 import jwt
 from flask import current_app
-from sqlalchemy import delete, func, insert, select, update
+from sqlalchemy import and_, delete, func, insert, select, update
 
 from fretleaf.accounts.errors import TokenNotValidError
 from fretleaf.accounts.models import UserSession
@@ -57,12 +57,18 @@ def decode_token(token: str) -> Identity:
 def authenticate_token(token: str) -> Identity:
     """Return whom `token` identifies, and renew its session. Raises `TokenNotValidError`."""
     identity = decode_token(token)
-    is_named = (UserSession.id == identity.session_id) & (UserSession.user_id == identity.user_id)
-    is_renewal_due = db.session.scalar(select(IS_RENEWAL_DUE).where(is_named, IS_SESSION_LIVE))
+    is_token_session = and_(
+        UserSession.id == identity.session_id, UserSession.user_id == identity.user_id
+    )
+    is_renewal_due = db.session.scalar(
+        select(IS_RENEWAL_DUE).where(is_token_session, IS_SESSION_LIVE)
+    )
     if is_renewal_due is None:
         raise TokenNotValidError("The token's session is revoked or expired.")
     if is_renewal_due:
-        db.session.execute(update(UserSession).where(is_named).values(renewed_at=func.now()))
+        db.session.execute(
+            update(UserSession).where(is_token_session).values(renewed_at=func.now())
+        )
     # Also returns the connection to the pool before a slow client has sent its request body.
     db.session.commit()
     return identity

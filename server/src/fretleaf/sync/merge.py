@@ -21,11 +21,11 @@ def select_winner(push: Push, pushed: Record, stored: Record) -> list[Record]:
     """Return the state to store, followed by any conflict copy."""
     # After a lost response, a device's next edit has an old base but includes the stored text.
     is_same_device = pushed.device_id is not None and pushed.device_id == stored.device_id
-    can_conflict = push.has_base and not is_same_device
-    if pushed.updated_at <= stored.updated_at:
-        return resolve_conflict(stored, pushed) if can_conflict else [stored]
-    has_seen_stored = push.base_updated_at == stored.updated_at
-    return resolve_conflict(pushed, stored) if can_conflict and not has_seen_stored else [pushed]
+    is_newer = pushed.updated_at > stored.updated_at
+    is_edit_of_stored = is_newer and push.base_updated_at == stored.updated_at
+    is_conflict = push.has_base and not is_same_device and not is_edit_of_stored
+    winner, loser = (pushed, stored) if is_newer else (stored, pushed)
+    return resolve_conflict(winner, loser) if is_conflict else [winner]
 
 
 def merge_push(push: Push, stored: Record | None, now: datetime) -> list[Record]:

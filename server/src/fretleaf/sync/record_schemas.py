@@ -7,25 +7,28 @@ from uuid import UUID, uuid5
 from marshmallow import EXCLUDE, ValidationError, fields, post_load, validates_schema
 from marshmallow.validate import Equal, Length, OneOf, Range
 
+from fretleaf.catalog.limits import MAX_BODY_LENGTH, MAX_NAME_LENGTH, SONG_TYPES
 from fretleaf.schemas import CamelCaseSchema
 from fretleaf.sync.conflicts import CONFLICT_COPY_SUFFIX, NOTE_DIVIDER
 from fretleaf.sync.fields import Integer, Text, Time, require_short_list
 from fretleaf.sync.records import RecordType
 
 MAX_SONG_REF_LENGTH = 500
-MAX_LABEL_LENGTH = 200
-MAX_BODY_LENGTH = 300_000
 MAX_CATEGORY_NAME_LENGTH = 40
 MAX_NEW_NOTE_LENGTH = 5_000
 MAX_PINNED_VOICING_COUNT = 200
 MAX_POSITION_COUNT = 16
+MAX_OFFSET_SEMITONES = 11
+MAX_CAPO_FRET = 11
+MAX_SCROLL_SPEED = 10
 
 # Part of the stored format: the app derives the same ids from it.
 RECORD_ID_NAMESPACE = UUID("6f1d2c3e-8a47-4b59-9c10-5e7f3a2b8d64")
 
-validate_label = Length(max=MAX_LABEL_LENGTH)
+# A favorite caches a catalog song, so it has the catalog's limits.
+validate_label = Length(max=MAX_NAME_LENGTH)
 validate_body = Length(max=MAX_BODY_LENGTH)
-validate_song_type = OneOf(["chords", "tab"])
+validate_song_type = OneOf(SONG_TYPES)
 
 
 def validate_song_title(title: str) -> None:
@@ -101,10 +104,10 @@ class PinnedVoicingSchema(CamelCaseSchema):
 
 class SongPrefsSchema(SongRecordSchema):
     id = fields.UUID(metadata={"description": "Derived from songRef if a request omits it."})
-    transpose = Integer(required=True, validate=Range(-11, 11))
-    scroll_speed = Integer(required=True, validate=Range(1, 10))
+    transpose = Integer(required=True, validate=Range(-MAX_OFFSET_SEMITONES, MAX_OFFSET_SEMITONES))
+    scroll_speed = Integer(required=True, validate=Range(1, MAX_SCROLL_SPEED))
     spelling = fields.String(load_default=None, validate=OneOf(["sharp", "flat"]))
-    capo = Integer(load_default=None, validate=Range(0, 11))
+    capo = Integer(load_default=None, validate=Range(0, MAX_CAPO_FRET))
     pinned_voicings = fields.List(
         fields.Nested(PinnedVoicingSchema),
         load_default=list,
