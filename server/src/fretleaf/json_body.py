@@ -6,7 +6,7 @@ from flask import Request, request
 from flask_smorest import Blueprint
 from marshmallow import Schema
 from webargs.flaskparser import FlaskParser
-from werkzeug.exceptions import BadRequest, UnsupportedMediaType
+from werkzeug.exceptions import BadRequest, RequestEntityTooLarge, UnsupportedMediaType
 
 
 class JsonBodyParser(FlaskParser):
@@ -15,8 +15,12 @@ class JsonBodyParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> object:
         if not req.is_json:
             raise UnsupportedMediaType("The Content-Type must be application/json.")
+        body = req.get_data()
+        # Werkzeug truncates a chunked body at the limit, and raises no error.
+        if req.content_length is None and len(body) == req.max_content_length:
+            raise RequestEntityTooLarge
         try:
-            return json.loads(req.get_data())
+            return json.loads(body)
         except (ValueError, RecursionError) as error:
             raise BadRequest(f"The body is not valid JSON: {error}") from None
 

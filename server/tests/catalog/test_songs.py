@@ -77,6 +77,17 @@ def test_oversized_batch_body_names_the_limit(client):
     assert response.json["message"] == "The request body exceeds 16384 bytes."
 
 
+def test_oversized_chunked_body_names_the_limit(client):
+    response = client.post(
+        "/songs/batch",
+        json={"ids": ["x" * 20_000]},
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert response.json["message"] == "The request body exceeds 16384 bytes."
+
+
 def test_malformed_batch_body_names_the_position(client):
     response = client.post("/songs/batch", data='{"ids": ', content_type="application/json")
 
