@@ -1,4 +1,4 @@
-import { renderAsync, screen } from "@testing-library/react-native";
+import { cleanupAsync, renderAsync, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
 import type { Song } from "@/lib/songs";
@@ -17,10 +17,10 @@ export async function renderApp(services = createFakeServices()) {
   return services;
 }
 
-/** Unmounts the app and starts it on `services`, which hold all that it stored. */
+/** The app keeps its caches for each `Services` object, so a copy has only what was stored. */
 export async function restartApp(services) {
-  await screen.unmountAsync();
-  await renderApp(services);
+  await cleanupAsync();
+  await renderApp({ ...services });
 }
 
 /** Starts the app with `settings` stored, and opens the catalog song "Low Tide". */

@@ -1,4 +1,4 @@
-import { fireEvent, renderAsync, screen } from "@testing-library/react-native";
+import { cleanupAsync, fireEvent, renderAsync, screen } from "@testing-library/react-native";
 import { openSong, pressButton } from "@testing/actions";
 import { createFakeServices } from "@testing/fakeServices";
 import { renderApp, restartApp } from "@testing/renderApp";
@@ -37,6 +37,17 @@ test("a setting survives a restart", async () => {
   await pressButton("Settings");
 
   expect(screen.getByText("After silence of")).toBeOnTheScreen();
+});
+
+test("a second mount in the same process reuses the open database", async () => {
+  const services = createFakeServices();
+  jest.spyOn(services, "openSqlConnection");
+  await renderApp(services);
+  await cleanupAsync();
+
+  await renderApp(services);
+
+  expect(services.openSqlConnection).toHaveBeenCalledTimes(1);
 });
 
 test("a screen that crashes leads back to the first screen", async () => {

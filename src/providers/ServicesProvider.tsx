@@ -1,8 +1,8 @@
 import { onlineManager, QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 
 import { createApiClient } from "@/api/client";
-import { ServicesContext } from "@/hooks/useServices";
+import { ServicesContext, type AppServices } from "@/hooks/useServices";
 import type { Services } from "@/services/types";
 
 interface ServicesProviderProps {
@@ -25,9 +25,28 @@ function createQueryClient(): QueryClient {
   });
 }
 
+interface Clients {
+  queryClient: QueryClient;
+  appServices: AppServices;
+}
+
+const clientsByServices = new WeakMap<Services, Clients>();
+
+/**
+ * The clients outlive the component tree, which Android mounts again after a change of the system
+ * text size or language. A new query client would open a second session on the same database.
+ */
+function getClients(services: Services): Clients {
+  const clients = clientsByServices.get(services) ?? {
+    queryClient: createQueryClient(),
+    appServices: { ...services, api: createApiClient(services) },
+  };
+  clientsByServices.set(services, clients);
+  return clients;
+}
+
 export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
-  const [queryClient] = useState(createQueryClient);
-  const [appServices] = useState(() => ({ ...services, api: createApiClient(services) }));
+  const { queryClient, appServices } = getClients(services);
 
   useEffect(
     () => services.connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)),

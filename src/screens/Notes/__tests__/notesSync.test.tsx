@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { cleanupAsync, screen } from "@testing-library/react-native";
 import { openSong, pressButton, typeText } from "@testing/actions";
 import { createFakeAccountServices } from "@testing/fakeAccountServices";
 import { runSync, signIn } from "@testing/signIn";
@@ -33,7 +33,7 @@ async function typeAndPushNote(text) {
 
 test("a note appears on a second device", async () => {
   await typeAndPushNote("Capo 2");
-  await screen.unmountAsync();
+  await cleanupAsync();
 
   await signIn(createFakeAccountServices([buildSong(SONG_REF)], services.syncEndpoint));
   await pressButton("Back");
