@@ -2,6 +2,7 @@ import Menu from "lucide-react-native/icons/menu";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View, type AccessibilityActionEvent } from "react-native";
+import type { SharedValue } from "react-native-reanimated";
 import {
   useReorderableDrag,
   type ReorderableListReorderEvent,
@@ -14,6 +15,7 @@ interface DragHandleProps {
   itemName: string;
   index: number;
   rowCount: number;
+  isPointerDown: SharedValue<boolean>;
   /** Called for a screen reader's actions. A drag reports to the list itself. */
   onReorder: (event: ReorderableListReorderEvent) => void;
 }
@@ -22,6 +24,7 @@ export function DragHandle({
   itemName,
   index,
   rowCount,
+  isPointerDown,
   onReorder,
 }: DragHandleProps): ReactElement {
   const { t } = useTranslation("favorites");
@@ -32,8 +35,11 @@ export function DragHandle({
   ].filter(({ targetIndex }) => targetIndex >= 0 && targetIndex < rowCount);
 
   function handleTouchStart(): void {
-    playSelectionHaptic();
-    startDrag();
+    // The list would never end a drag that starts after the finger has lifted.
+    if (isPointerDown.get()) {
+      playSelectionHaptic();
+      startDrag();
+    }
   }
 
   function runAction({ nativeEvent }: AccessibilityActionEvent): void {

@@ -1,16 +1,13 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
 import ReorderableList, { type ReorderableListReorderEvent } from "react-native-reorderable-list";
 
 import { CardRow, playSelectionHaptic, useContentPadding } from "@/components/ui";
 import type { Move } from "@/storage/ordering";
 
 import { DragHandle } from "./DragHandle";
+import { useDragGesture } from "./useDragGesture";
 import { useDropHandlers } from "./useDropHandlers";
-
-/** In points. Only vertical movement starts a drag, so a sideways swipe reaches the navigator. */
-const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 
 interface ReorderableCardListProps<Item> {
   items: Item[];
@@ -33,7 +30,7 @@ export function ReorderableCardList<Item extends { id: string }>({
   onEndReached,
 }: ReorderableCardListProps<Item>): ReactElement {
   const contentPadding = useContentPadding();
-  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY(DRAG_THRESHOLDS));
+  const { panGesture, isPointerDown } = useDragGesture();
   const { keyVersion, ...dropHandlers } = useDropHandlers(moveItem);
 
   function moveItem({ from, to }: ReorderableListReorderEvent): void {
@@ -52,7 +49,12 @@ export function ReorderableCardList<Item extends { id: string }>({
         <View style={styles.row}>
           <View style={styles.content}>{renderItem(item)}</View>
           {canReorder && (
-            <DragHandle {...position} itemName={getItemName(item)} onReorder={moveItem} />
+            <DragHandle
+              {...position}
+              itemName={getItemName(item)}
+              isPointerDown={isPointerDown}
+              onReorder={moveItem}
+            />
           )}
         </View>
       </CardRow>

@@ -14,7 +14,8 @@ export function PinchScrollView(props: ComponentPropsWithRef<typeof ScrollView>)
   const updateSettings = useUpdateSettings();
   const initialFontSize = useSharedValue(fontSize);
 
-  const scrollGesture = useMemo(() => Gesture.Native(), []);
+  // By default Android cancels a scroll whose finger leaves the view.
+  const scrollGesture = useMemo(() => Gesture.Native().shouldCancelWhenOutside(false), []);
   const pinchGesture = useMemo(
     () =>
       Gesture.Pinch()

@@ -19,7 +19,7 @@ const INITIAL_ROW_COUNT = 80;
 
 export type SheetScrollProps = Pick<
   FlashListProps<SheetRow>,
-  "onLayout" | "onContentSizeChange" | "onScrollBeginDrag"
+  "onLayout" | "onContentSizeChange" | "onScrollBeginDrag" | "onResponderRelease"
 > & { listRef?: RefObject<SheetList | null> };
 
 interface SheetBodyProps extends SheetScrollProps {

@@ -1,6 +1,6 @@
 import Trash from "lucide-react-native/icons/trash";
 import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { createStylesHook, SPACING } from "@/themes";
@@ -15,6 +15,9 @@ const SWIPE_START_OFFSET = 8;
 
 /** In points. Never reached, so that a swipe to the right is left to the tab pager. */
 const UNREACHABLE_DRAG_OFFSET = 10_000;
+
+/** On iOS a scroll ends a press only by taking its responder. Elsewhere the swipe must keep it. */
+const IS_PRESS_CANCELABLE = Platform.OS === "ios";
 
 type SwipeTouchableProps = Pick<TouchableProps, "cancelable" | "disabled" | "dimsWhenDisabled">;
 
@@ -68,7 +71,7 @@ export function SwipeToRemove({ label, onRemove, children }: SwipeToRemoveProps)
       childrenContainerStyle={styles.row}
     >
       <SwipeTouchableContext
-        value={{ cancelable: false, disabled: isSwiping, dimsWhenDisabled: false }}
+        value={{ cancelable: IS_PRESS_CANCELABLE, disabled: isSwiping, dimsWhenDisabled: false }}
       >
         {children}
       </SwipeTouchableContext>

@@ -19,7 +19,7 @@ interface ScrollAnimation {
 
 /**
  * Scrolls the list on the UI thread while `isRunning`. `onStop` must be memoized; it is called at
- * the end of the sheet and when the user scrolls.
+ * the end of the sheet and when the user drags or taps it.
  */
 export function useScrollAnimation(
   isRunning: boolean,
@@ -78,6 +78,8 @@ export function useScrollAnimation(
       onLayout: (event) => viewportHeight.set(event.nativeEvent.layout.height),
       onContentSizeChange: (_width, height) => contentHeight.set(height),
       onScrollBeginDrag: onStop,
+      // A moving scroll view takes a tap from the chord under it. Stopping lets the next tap through.
+      onResponderRelease: onStop,
     },
   };
 }

@@ -46,6 +46,7 @@ test("a sound restarts the silence timeout", async () => {
 test.each([
   ["pause", () => pressButton("Pause autoscroll")],
   ["a drag", () => fireEvent(screen.getByText("Pull the ropes in"), "scrollBeginDrag")],
+  ["a tap", () => fireEvent(screen.getByText("Pull the ropes in"), "responderRelease")],
   ["a chord diagram", () => userEvent.press(screen.getByLabelText("Em7"))],
   ["another screen", () => pressButton("Notes")],
   ["leaving the sheet", () => pressButton("Back")],
