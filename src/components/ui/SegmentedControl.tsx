@@ -1,10 +1,11 @@
 import NativeSegmentedControl from "@react-native-segmented-control/segmented-control";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions } from "react-native";
 
 import {
   CONTROL_HEIGHTS,
   INLINE_CONTROL_WIDTH,
+  MAX_FIXED_CONTROL_FONT_SCALE,
   MIN_TOUCH_TARGET,
   RADII,
   TEXT_VARIANTS,
@@ -22,6 +23,14 @@ interface SegmentedControlProps<Value> {
   isInline?: boolean;
 }
 
+/** On Android the library scales its labels without a limit, which a smaller size offsets. */
+function useLabelFontSize(): number {
+  const { fontScale } = useWindowDimensions();
+  const { fontSize } = TEXT_VARIANTS.controlStrong;
+  const isOverLimit = Platform.OS === "android" && fontScale > MAX_FIXED_CONTROL_FONT_SCALE;
+  return isOverLimit ? (fontSize * MAX_FIXED_CONTROL_FONT_SCALE) / fontScale : fontSize;
+}
+
 export function SegmentedControl<Value>({
   values,
   selectedValue,
@@ -31,10 +40,9 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors, scheme } = useTheme();
   const labels = values.map((value) => getLabel(value));
-  const { fontFamily, fontSize } = TEXT_VARIANTS.controlStrong;
   const fontStyle = {
-    fontFamily,
-    fontSize,
+    fontFamily: TEXT_VARIANTS.controlStrong.fontFamily,
+    fontSize: useLabelFontSize(),
     color: colors.labelPrimary,
     fontWeight: "normal",
   } as const;

@@ -6,7 +6,7 @@ import { SwipeToRemove, Text } from "@/components/ui";
 import { useOpenSong } from "@/hooks/useOpenSong";
 import type { HistoryEntry } from "@/storage/history";
 
-/** The device's locale decides between a 12-hour and a 24-hour clock. */
+/** The device's region decides between a 12-hour and a 24-hour clock. */
 const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit" });
 
 interface HistoryRowProps {

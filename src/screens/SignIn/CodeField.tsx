@@ -59,7 +59,6 @@ export function CodeField({ code, isInvalid, onCodeChange }: CodeFieldProps): Re
         value={code}
         onChangeText={(text) => onCodeChange(extractCode(text))}
         autoFocus
-        caretHidden
         autoComplete="one-time-code"
         inputMode="numeric"
         style={[StyleSheet.absoluteFill, styles.input]}
