@@ -38,7 +38,8 @@ div:has(> input[role="switch"]:checked) > div:nth-child(2) {
   left: 22px !important;
 }
 
-/* Keeps the browser from scrolling the tab pager to a focused element. */
-div:has([role="tablist"]) {
+/* Keeps the browser from scrolling the tab pager, or a sliding bottom sheet, to a focused element. */
+div:has([role="tablist"]),
+div:has([role="dialog"]) {
   overflow: clip !important;
 }

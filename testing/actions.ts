@@ -29,10 +29,10 @@ export async function typeText(label: string, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Runs a screen reader's action on the button whose label matches `buttonName`. */
-export async function runAccessibilityAction(buttonName: string | RegExp, actionName: string) {
-  const button = await screen.findByRole("button", { name: buttonName });
-  fireEvent(button, "accessibilityAction", { nativeEvent: { actionName } });
+/** Runs a screen reader's action on the control that has `label`. */
+export async function runAccessibilityAction(label: string | RegExp, actionName: string) {
+  const control = await screen.findByLabelText(label);
+  fireEvent(control, "accessibilityAction", { nativeEvent: { actionName } });
 }
 
 export async function openTab(name: string) {

@@ -1,7 +1,7 @@
 // Replaces the libraries that need a native view or a layout pass, which Jest does not have.
 import "react-native-gesture-handler/jestSetup";
 
-jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
+jest.mock("@gorhom/bottom-sheet", () => require("./fakeBottomSheet"));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
@@ -9,6 +9,9 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+
+// jest-expo's mock of the native module lacks the Android function.
+jest.mock("expo-haptics");
 
 // A signed-in app would otherwise open a real socket.
 jest.mock("socket.io-client", () => ({ io: () => ({ on() {}, disconnect() {} }) }));
@@ -37,6 +40,11 @@ beforeAll(() => require("sql.js")());
 
 // Not enabled globally, because React's scheduler must capture the real timers on import.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
+
+// The tests run the whole app and wait for its results, so React also renders outside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // A test fails if it logs a warning or an error.
 beforeEach(() => {

@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { BottomSheetHost } from "@/components/ui";
 import { CategoriesScreen } from "@/screens/Categories";
 import { ChordsScreen } from "@/screens/Chords";
 import { EditorScreen } from "@/screens/Editor";
@@ -40,7 +40,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme}>
       {/* No screen is a native modal, since iOS would draw it above bottom sheets and toasts. */}
-      <BottomSheetModalProvider>
+      <BottomSheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="Sheet" component={SheetScreen} />
@@ -56,7 +56,7 @@ export function RootNavigator(): ReactElement {
             options={{ animation: "slide_from_bottom" }}
           />
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </BottomSheetHost>
     </NavigationContainer>
   );
 }

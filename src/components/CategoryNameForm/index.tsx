@@ -3,7 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TextInput } from "react-native-gesture-handler";
 
-import { Button, Text, useBottomSheetInputProps, useTextInputProps } from "@/components/ui";
+import {
+  Button,
+  ErrorText,
+  Text,
+  useBottomSheetInputProps,
+  useTextInputProps,
+} from "@/components/ui";
 import { useCategorySummaries, useSaveCategoryName } from "@/hooks/useCategories";
 import { MAX_CATEGORY_NAME_LENGTH } from "@/lib/limits";
 import type { CategorySummary } from "@/storage/categories";
@@ -69,15 +75,10 @@ export function CategoryNameForm({ category, onSaved }: CategoryNameFormProps): 
           {...bottomSheetInputProps}
         />
         {showsError && (
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="detail"
-            color="negative"
+          <ErrorText
+            message={t(`categoryName.errors.${error}`, { max: MAX_CATEGORY_NAME_LENGTH })}
             style={styles.inset}
-          >
-            {t(`categoryName.errors.${error}`, { max: MAX_CATEGORY_NAME_LENGTH })}
-          </Text>
+          />
         )}
       </View>
       <Button

@@ -3,7 +3,7 @@ import { t } from "i18next";
 
 import { listNameParts, type Chord } from "@/lib/chords";
 import type { FrettedVariation, InstrumentSetup, PianoVariation, Variation } from "@/lib/diagrams";
-import { getFrettedCaption } from "@/lib/voicings";
+import { getFrettedCaption, OPEN } from "@/lib/voicings";
 
 /** "minor seventh" for Am7/G. */
 export function formatChordQuality(chord: Chord): string {
@@ -61,13 +61,13 @@ function listFrettedSentences({ voicing }: FrettedVariation): string[] {
   );
   const stringSentences = voicing.frets.map((fret, stringIndex) => {
     const string = stringCount - stringIndex;
-    if (fret > 0) {
+    if (fret > OPEN) {
       return appendFinger(
         t("diagrams:spoken.fretted", { string, fret }),
         voicing.fingers[stringIndex],
       );
     }
-    return t(fret === 0 ? "diagrams:spoken.open" : "diagrams:spoken.muted", { string });
+    return t(fret === OPEN ? "diagrams:spoken.open" : "diagrams:spoken.muted", { string });
   });
   return [...barreSentences, ...stringSentences];
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Carousel, type CarouselRef } from "react-native-reanimated-carousel";
 
 import { ChordDiagram } from "@/components/ChordDiagram";
-import { playSelectionHaptic, RoundButton, Text } from "@/components/ui";
+import { playSelectionHaptic, RoundButton, Text, useChangeAnnouncement } from "@/components/ui";
 import type { Variation } from "@/lib/diagrams";
 import { SPACING, TEXT_VARIANTS } from "@/themes";
 
@@ -33,6 +33,8 @@ export function VariationPager({
   const carouselRef = useRef<CarouselRef>(null);
   const [initialIndex] = useState(index);
   const total = variations.length;
+  const counter = t("variationCounter", { number: index + 1, total });
+  useChangeAnnouncement(`${counter}, ${caption}`);
 
   function changePage(step: 1 | -1): void {
     const newIndex = (index + step + total) % total;
@@ -64,9 +66,9 @@ export function VariationPager({
           accessibilityLabel={t("previousVariation")}
           onPress={() => changePage(-1)}
         />
-        <View accessible aria-live="polite" style={styles.texts}>
+        <View accessible style={styles.texts}>
           <Text variant="bodyStrong" align="center">
-            {t("variationCounter", { number: index + 1, total })}
+            {counter}
           </Text>
           <Text variant="caption" color="labelSecondary" align="center">
             {caption}

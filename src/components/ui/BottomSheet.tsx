@@ -13,6 +13,7 @@ import {
   type ReactNode,
 } from "react";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
@@ -23,12 +24,16 @@ import {
   SPACING,
 } from "@/themes";
 
+import { useHideScreensFromTalkBack } from "./BottomSheetHost";
 import { useContentPadding } from "./Screen";
 import { TitleBar, type TitleBarProps } from "./TitleBar";
 import { useDismissToastOnMount } from "./Toast";
 import { useAndroidBackButton } from "./useAndroidBackButton";
 
 const BACKDROP_OPACITY = 0.45;
+
+/** The default spring on iOS ends long after it looks finished, and blocks touches until then. */
+const SLIDE_ANIMATION = { duration: 280, easing: Easing.out(Easing.cubic) };
 
 /** In points. A drag that leaves this range sideways first belongs to the sheet's content. */
 const DRAG_THRESHOLDS: [number, number] = [-10, 10];
@@ -73,7 +78,7 @@ function Grabber(): ReactElement {
 function ModalContainer({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
       {children}
     </View>
   );
@@ -94,9 +99,13 @@ export function BottomSheet({
 
   useAndroidBackButton(onClose);
   useDismissToastOnMount();
+  useHideScreensFromTalkBack();
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
+    // Without this, the library leaves a sheet on screen that unmounts before it starts to slide.
+    return () => modal?.dismiss();
   }, []);
 
   function handleDismiss(): void {
@@ -113,6 +122,7 @@ export function BottomSheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
+      animationConfigs={SLIDE_ANIMATION}
       // Not `topInset`: an open sheet keeps its old value after a rotation.
       maxDynamicContentSize={height - top - SPACING.sm}
       activeOffsetY={DRAG_THRESHOLDS}
@@ -125,11 +135,17 @@ export function BottomSheet({
       style={{ marginHorizontal: Math.max(0, (width - maxWidth) / 2) }}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-label={titleBarProps.title} onAccessibilityEscape={onClose}>
+      <BottomSheetScrollView
+        role="dialog"
+        aria-label={titleBarProps.title}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={[0]}
+        onAccessibilityEscape={onClose}
+      >
+        <View style={styles.titleBar}>
           <TitleBar dismissKind="close" onDismiss={onClose} {...titleBarProps} />
-          <View style={[styles.content, contentPadding]}>{children}</View>
         </View>
+        <View style={[styles.content, contentPadding]}>{children}</View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -150,6 +166,11 @@ const useStyles = createStylesHook((colors) => ({
     height: SPACING.xs,
     borderRadius: RADII.pill,
     backgroundColor: colors.outline,
+  },
+  titleBar: {
+    backgroundColor: colors.backgroundElevated,
+    borderTopLeftRadius: RADII.xl,
+    borderTopRightRadius: RADII.xl,
   },
   content: { gap: SPACING.md, paddingTop: SPACING.sm },
 }));

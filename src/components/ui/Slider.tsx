@@ -1,11 +1,20 @@
 import NativeSlider from "@react-native-community/slider";
 import type { ReactElement } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { clamp } from "react-native-reanimated";
 
 import { MAX_FIXED_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET, SPACING, useTheme } from "@/themes";
 
 import { playSelectionHaptic } from "./haptics";
 import { Text } from "./Text";
+
+const ADJUSTMENT_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 interface SliderProps {
   accessibilityLabel: string;
@@ -34,22 +43,38 @@ export function Slider({
     }
   }
 
+  function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = nativeEvent.actionName === "increment" ? 1 : -1;
+    handleValueChange(clamp(value + step, range.min, range.max));
+  }
+
   return (
     <View style={[styles.row, style]}>
-      <NativeSlider
+      {/* VoiceOver would read the native slider as a percentage without a name. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
         accessibilityLabel={accessibilityLabel}
         aria-valuetext={formatValue(value)}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={1}
-        tapToSeek
-        value={value}
-        onValueChange={handleValueChange}
-        minimumTrackTintColor={colors.labelPrimary}
-        maximumTrackTintColor={colors.outline}
-        thumbTintColor={colors.labelPrimary}
-        style={styles.slider}
-      />
+        accessibilityActions={ADJUSTMENT_ACTIONS}
+        onAccessibilityAction={adjustValue}
+        style={styles.track}
+      >
+        <NativeSlider
+          aria-hidden
+          importantForAccessibility="no"
+          minimumValue={range.min}
+          maximumValue={range.max}
+          step={1}
+          tapToSeek
+          value={value}
+          onValueChange={handleValueChange}
+          minimumTrackTintColor={colors.labelPrimary}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.labelPrimary}
+          style={styles.slider}
+        />
+      </View>
       <View aria-hidden>
         {/* The widest value reserves the width, so that the track does not resize during a drag. */}
         <Text
@@ -74,6 +99,7 @@ export function Slider({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  slider: { flex: 1, height: MIN_TOUCH_TARGET },
+  track: { flex: 1 },
+  slider: { height: MIN_TOUCH_TARGET },
   widestValue: { opacity: 0 },
 });

@@ -1,5 +1,7 @@
+export { useChangeAnnouncement } from "./announcements";
 export { Banner } from "./Banner";
 export { BottomSheet } from "./BottomSheet";
+export { BottomSheetHost } from "./BottomSheetHost";
 export { Button } from "./Button";
 export { Card, CardRow } from "./Card";
 export { Chip } from "./Chip";
@@ -7,6 +9,7 @@ export { ChipRow } from "./ChipRow";
 export { ConfirmationSheet } from "./ConfirmationSheet";
 export { EmptyState } from "./EmptyState";
 export { ErrorState } from "./ErrorState";
+export { ErrorText } from "./ErrorText";
 export { FormRow, PickerRow } from "./FormRow";
 export { FormSection } from "./FormSection";
 export { GlassSurface } from "./GlassSurface";

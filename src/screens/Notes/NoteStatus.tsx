@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, Text, TextButton } from "@/components/ui";
+import { ErrorText, Icon, Text, TextButton } from "@/components/ui";
 import { CONTROL_HEIGHTS, PAGE_MARGIN, SPACING } from "@/themes";
 
 import type { NoteEditor } from "./useNoteEditor";
@@ -15,18 +15,12 @@ function SaveState({ editor }: { editor: NoteEditor }): ReactElement | null {
   const { t } = useTranslation(["notes", "common"]);
 
   if (editor.isTooLong) {
-    return (
-      <Text role="alert" variant="detail" color="negative" style={styles.message}>
-        {t("tooLong")}
-      </Text>
-    );
+    return <ErrorText message={t("tooLong")} style={styles.message} />;
   }
   if (editor.hasSaveFailed) {
     return (
       <>
-        <Text role="alert" variant="detail" color="negative" style={styles.message}>
-          {t("notSaved")}
-        </Text>
+        <ErrorText message={t("notSaved")} style={styles.message} />
         <TextButton label={t("common:tryAgain")} onPress={editor.saveText} />
       </>
     );

@@ -11,6 +11,7 @@ interface StatusPillProps {
   isPositive?: boolean;
 }
 
+/** It is not announced, since the microphone would take a screen reader's voice for playing. */
 export function StatusPill({ icon, label, isPositive = false }: StatusPillProps): ReactElement {
   const styles = useStyles();
   const color = isPositive ? "positive" : "labelPrimary";
@@ -18,12 +19,7 @@ export function StatusPill({ icon, label, isPositive = false }: StatusPillProps)
   return (
     <View style={[styles.pill, isPositive && styles.positive]}>
       <Icon icon={icon} size="sm" color={color} />
-      <Text
-        aria-live="polite"
-        variant="control"
-        color={color}
-        maxFontSizeMultiplier={MAX_FIXED_CONTROL_FONT_SCALE}
-      >
+      <Text variant="control" color={color} maxFontSizeMultiplier={MAX_FIXED_CONTROL_FONT_SCALE}>
         {label}
       </Text>
     </View>

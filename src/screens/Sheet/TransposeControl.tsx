@@ -12,6 +12,7 @@ import {
   playSelectionHaptic,
   Text,
   Touchable,
+  useChangeAnnouncement,
   usePageWidth,
 } from "@/components/ui";
 import type { UpdateSongPrefs } from "@/hooks/useSongPrefs";
@@ -41,14 +42,11 @@ function Readout({ offset, soundingKey }: ReadoutProps): ReactElement {
   const { t } = useTranslation("sheet");
   const styles = useStyles();
   const textProps = { maxFontSizeMultiplier: MAX_FIXED_CONTROL_FONT_SCALE };
+  const label = t("transpose.offset", { offset: formatOffset(offset) });
+  useChangeAnnouncement(label);
 
   return (
-    <View
-      accessible
-      aria-live="polite"
-      accessibilityLabel={t("transpose.offset", { offset: formatOffset(offset) })}
-      style={styles.readout}
-    >
+    <View accessible accessibilityLabel={label} style={styles.readout}>
       <Text variant="bodyStrong" {...textProps}>
         {formatOffset(offset)}
       </Text>

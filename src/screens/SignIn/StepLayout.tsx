@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { IconTile, Text, useContentPadding } from "@/components/ui";
+import { ErrorText, IconTile, Text, useContentPadding } from "@/components/ui";
 import { CONTROL_HEIGHTS, MAX_FORM_WIDTH, SPACING } from "@/themes";
 
 /** Keeps the error and the first button, below the field, above the keyboard too. */
@@ -45,11 +45,7 @@ export function StepLayout({
       </View>
       <View style={styles.group}>
         {field}
-        {errorMessage !== null && (
-          <Text role="alert" aria-live="assertive" variant="detail" color="negative" align="center">
-            {errorMessage}
-          </Text>
-        )}
+        {errorMessage !== null && <ErrorText message={errorMessage} align="center" />}
       </View>
       <View style={styles.group}>{children}</View>
     </KeyboardAwareScrollView>

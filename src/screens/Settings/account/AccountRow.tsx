@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Text } from "@/components/ui";
+import { ErrorText, Text } from "@/components/ui";
 import { SPACING } from "@/themes";
 
 interface AccountRowProps {
@@ -24,11 +24,7 @@ export function AccountRow({ title, status, warning, children }: AccountRowProps
             {status}
           </Text>
         )}
-        {warning !== undefined && (
-          <Text role="alert" variant="detail" color="negative">
-            {warning}
-          </Text>
-        )}
+        {warning !== undefined && <ErrorText message={warning} />}
       </View>
       {children}
     </View>

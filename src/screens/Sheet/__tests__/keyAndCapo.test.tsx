@@ -67,6 +67,7 @@ test("choosing a key transposes by the shortest distance", async () => {
   await pressButton("Key G");
 
   await pressButton("E");
+  await pressButton("Close");
 
   expect(await screen.findByLabelText("Transposed by −3")).toBeOnTheScreen();
 });
