@@ -4,7 +4,9 @@ import { expect, startApp, test } from "../support/app";
 async function openDiagram(page, symbol) {
   await openSong(page, "Wonderwall");
   await findButton(page, symbol).first().click();
-  return page.getByRole("dialog", { name: symbol });
+  const dialog = page.getByRole("dialog", { name: symbol });
+  await expect(dialog).toBeInViewport({ ratio: 0.99 });
+  return dialog;
 }
 
 function findFretboard(scope) {
@@ -49,14 +51,21 @@ test("the ukulele has four strings", async ({ page }) => {
   );
 });
 
-test("variations are paged by button and by swipe", async ({ page }) => {
+test("a swipe shows the next variation", async ({ page }) => {
   const dialog = await openDiagram(page, "Em7");
 
-  await dragBy(findFretboard(dialog), { x: -190 });
+  // Well past half the page, so that the result does not depend on the velocity.
+  await dragBy(findFretboard(dialog), { x: -280 });
+
   await expect(dialog.getByText("2 of 8")).toBeVisible();
+});
+
+test("the button shows the next variation", async ({ page }) => {
+  const dialog = await openDiagram(page, "Em7");
 
   await pressButton(dialog, "Next variation");
-  await expect(dialog.getByText("3 of 8")).toBeVisible();
+
+  await expect(dialog.getByText("2 of 8")).toBeVisible();
   await expect(findFretboard(dialog)).toBeInViewport({ ratio: 0.99 });
 });
 

@@ -32,6 +32,15 @@ test("loading", async ({ page }) => {
   await captureState(page, "search-loading");
 });
 
+test("loading above earlier results", async ({ page }) => {
+  await searchSongs(page, "campfire");
+  await expect(findSongRow(page, "Lanterns on the Water")).toBeVisible();
+  await page.route("**/songs?*", () => {});
+  await searchSongs(page, "river");
+  await expect(page.getByLabel("Searching")).toBeVisible();
+  await captureState(page, "search-slow");
+});
+
 test("no results", async ({ page }) => {
   await searchSongs(page, "xylophone polka");
   await expect(page.getByText("No songs found")).toBeVisible();

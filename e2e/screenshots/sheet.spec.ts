@@ -25,6 +25,11 @@ test("sheet, pickers and tabs", async ({ page }) => {
   await pressButton(page, "No capo");
   await captureState(page, "sheet-capo");
   await page.getByRole("radio", { name: "Capo 2," }).click();
+  await pressButton(page, "G diagram");
+  await pressButton(page, "Piano");
+  await captureState(page, "sheet-capo-piano");
+  await pressButton(page, "Close");
+  await captureState(page, "sheet-instrument-offer");
   await pressButton(page, "Hide chord diagrams");
   await pressButton(page, "Remove from favorites");
   await captureState(page, "sheet-toast");
