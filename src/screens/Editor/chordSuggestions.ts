@@ -1,8 +1,7 @@
 import { Key, Note } from "tonal";
 
 import { MAX_BODY_LENGTH } from "@/lib/limits";
-import { arrangeSheet, listChordSymbols, parseSheet } from "@/lib/sheets";
-import { formatGermanSymbol } from "@/lib/sheets/notation";
+import { arrangeSheet, formatGermanSymbol, listChordSymbols, parseSheet } from "@/lib/sheets";
 
 const DEFAULT_KEY = "C";
 const MAX_SUGGESTION_COUNT = 40;
