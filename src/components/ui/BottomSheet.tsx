@@ -108,9 +108,13 @@ export function BottomSheet({
     return () => modal?.dismiss();
   }, []);
 
+  /** An unmounted sheet still gets events while it slides down, and another may be open by then. */
+  function isUnmounted(): boolean {
+    return modalRef.current === null;
+  }
+
   function handleDismiss(): void {
-    // The library also calls this after an unmount, when the parent may show another sheet.
-    if (modalRef.current) {
+    if (!isUnmounted()) {
       onClose();
     }
   }
@@ -140,12 +144,17 @@ export function BottomSheet({
         aria-label={titleBarProps.title}
         keyboardShouldPersistTaps="handled"
         stickyHeaderIndices={[0]}
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={handleDismiss}
       >
         <View style={styles.titleBar}>
-          <TitleBar dismissKind="close" onDismiss={onClose} {...titleBarProps} />
+          <TitleBar dismissKind="close" onDismiss={handleDismiss} {...titleBarProps} />
         </View>
-        <View style={[styles.content, contentPadding]}>{children}</View>
+        <View
+          style={[styles.content, contentPadding]}
+          onStartShouldSetResponderCapture={isUnmounted}
+        >
+          {children}
+        </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
