@@ -55,6 +55,7 @@ export function createFakeServices(catalogSongs: Song[] = []) {
     openSqlConnection: createInMemorySqlOpener(),
     getTime: () => Date.now(),
     generateUuid: () => randomUUID(),
+    setNativeTheme: jest.fn(),
     keyValueStore: createFakeKeyValueStore(),
     tokenStore: createFakeTokenStore(),
     connectivity,

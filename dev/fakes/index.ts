@@ -17,6 +17,9 @@ export function createBrowserFakes(): Partial<Services> {
     filePicker: createFakeFilePicker(),
     microphone: createFakeMicrophone(),
     printer: createFakePrinter(),
+    setNativeTheme(theme) {
+      document.documentElement.style.colorScheme = theme === "system" ? "light dark" : theme;
+    },
     shareSheet: createFakeShareSheet(),
     tokenStore: createFakeTokenStore(),
     VideoView: FakeVideoView,

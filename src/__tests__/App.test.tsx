@@ -1,5 +1,5 @@
 import { cleanupAsync, fireEvent, renderAsync, screen } from "@testing-library/react-native";
-import { openSong, pressButton } from "@testing/actions";
+import { openSong, pressButton, selectSegment } from "@testing/actions";
 import { createFakeServices } from "@testing/fakeServices";
 import { renderApp, restartApp } from "@testing/renderApp";
 import { buildSong } from "@testing/songs";
@@ -37,6 +37,15 @@ test("a setting survives a restart", async () => {
   await pressButton("Settings");
 
   expect(screen.getByText("After silence of")).toBeOnTheScreen();
+});
+
+test("the chosen theme also applies to the system's dialogs", async () => {
+  const { setNativeTheme } = await renderApp();
+  await pressButton("Settings");
+
+  await selectSegment("Dark");
+
+  expect(setNativeTheme).toHaveBeenLastCalledWith("dark");
 });
 
 test("a second mount in the same process reuses the open database", async () => {

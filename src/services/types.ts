@@ -76,6 +76,8 @@ export interface Services {
   /** The device's clock, in milliseconds since the Unix epoch. */
   getTime(): number;
   generateUuid(): string;
+  /** Sets the color scheme of the system's own dialogs, menus and scroll indicators. */
+  setNativeTheme(theme: "system" | "light" | "dark"): void;
   keyValueStore: KeyValueStore;
   tokenStore: TokenStore;
   connectivity: Connectivity;

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { Appearance } from "react-native";
 
 import type { Services } from "@/services/types";
 
@@ -21,6 +22,8 @@ export function createNativeServices(apiUrl: string): Services {
     openSqlConnection,
     getTime: Date.now,
     generateUuid: randomUUID,
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
     keyValueStore: AsyncStorage,
     tokenStore,
     connectivity: createConnectivity(),
