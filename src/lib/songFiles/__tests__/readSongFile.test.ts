@@ -69,6 +69,14 @@ describe("encodings", () => {
     expect(readSongFile("a.cho", bytes).songs).toMatchObject([{ title: "Été", body }]);
   });
 
+  test("Latin-1 is decoded when its first accent is past the detector's sample size", () => {
+    const bytes = Buffer.from(
+      `${"[G]la nuit est sur le quai\n".repeat(1000)}{ns}\n${text}`,
+      "latin1",
+    );
+    expect(readSongFile("a.cho", bytes).songs[1]).toMatchObject({ title: "Été", body });
+  });
+
   test("UTF-8 with one accent is not taken for Latin-1", () => {
     const englishBody = "the wind and the rain in the café and the other thing that is there";
     expect(readSongs(`{t: The}\n${englishBody}`)).toMatchObject([{ body: englishBody }]);
