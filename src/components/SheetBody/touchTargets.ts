@@ -5,7 +5,7 @@ import { MIN_TOUCH_TARGET, PAGE_MARGIN } from "@/themes/metrics";
 const MAX_EXTENSION = MIN_TOUCH_TARGET - PAGE_MARGIN;
 
 /** `left` and `right` are in points from the row's first column. */
-export interface TouchTarget {
+interface TouchTarget {
   text: string;
   symbol: string;
   left: number;

@@ -4,7 +4,7 @@ import { CardRow } from "./Card";
 import { PageList } from "./PageList";
 import { SectionLabel } from "./SectionLabel";
 
-export interface CardSection<Item> {
+interface CardSection<Item> {
   key: string;
   label: string;
   items: Item[];
