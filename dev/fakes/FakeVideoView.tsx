@@ -33,7 +33,8 @@ export function FakeVideoView({ embedUrl, onReady, onError }: VideoViewProps): R
       title="Video"
       allow="autoplay; fullscreen"
       srcDoc={BRIDGE_SCRIPT + html}
-      style={{ flex: 1, border: 0 }}
+      // A frame is transparent only while its color scheme equals its document's.
+      style={{ flex: 1, border: 0, colorScheme: "light" }}
     />
   );
 }
