@@ -3,7 +3,7 @@ import Music from "lucide-react-native/icons/music";
 import PenLine from "lucide-react-native/icons/pen-line";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { parseUserSongId, type SongSummary } from "@/lib/songs";
 import { SPACING } from "@/themes";
@@ -15,6 +15,9 @@ const SONG_TILES = {
   tab: { icon: ListMusic, tone: "positive" },
   own: { icon: PenLine, tone: "accent" },
 } as const;
+
+/** In points, at the default text size. In a narrower window the texts need the tile's space. */
+const MIN_WINDOW_WIDTH_FOR_TILE = 330;
 
 interface SongRowProps extends Pick<
   TouchableProps,
@@ -38,6 +41,8 @@ export function SongRow({
 }: SongRowProps): ReactElement {
   const { t } = useTranslation();
   const swipeProps = useSwipeTouchableProps();
+  const { width, fontScale } = useWindowDimensions();
+  const showsTile = width / fontScale >= MIN_WINDOW_WIDTH_FOR_TILE;
   const kind = parseUserSongId(song.songRef) === null ? song.type : "own";
   const kindLabel = t(`songTypes.${kind}`);
   const accessibilityLabel = [song.title, song.artist, kindLabel, notice, accessoryLabel]
@@ -51,9 +56,9 @@ export function SongRow({
       {...swipeProps}
       {...touchableProps}
     >
-      <IconTile {...SONG_TILES[kind]} />
+      {showsTile && <IconTile {...SONG_TILES[kind]} />}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {song.title}
         </Text>
         {/* Two texts, so that a long artist is cut short and the type never is. */}

@@ -2,13 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import FileInput from "lucide-react-native/icons/file-input";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Plus from "lucide-react-native/icons/plus";
+import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SongbookError } from "@/components/SongbookError";
 import { SongFilterField } from "@/components/SongFilterField";
-import { Button, Chip, EmptyState, SectionLabel, SkeletonRows, Text } from "@/components/ui";
+import { Button, Chip, EmptyState, SectionLabel, SkeletonRows } from "@/components/ui";
 import { createQueryRetry } from "@/hooks/useDatabase";
 import { useSongDrafts } from "@/hooks/useSongDraft";
 import { useUserSongs } from "@/hooks/useUserSongs";
@@ -64,18 +65,6 @@ export function SongLibrary({ onPressImport }: { onPressImport: () => void }): R
           <Chip variant="accent" icon={Plus} label={t("newSong")} onPress={openEditor} />
         </View>
       </SectionLabel>
-      {songs.length === 0 && filterText !== "" && (
-        <View style={styles.noMatches}>
-          <Text color="labelSecondary" align="center" numberOfLines={3}>
-            {t("noMatches.message", { text: filterText })}
-          </Text>
-          <Button
-            variant="outline"
-            label={t("noMatches.action")}
-            onPress={() => setFilterText("")}
-          />
-        </View>
-      )}
     </>
   );
 
@@ -87,7 +76,17 @@ export function SongLibrary({ onPressImport }: { onPressImport: () => void }): R
         onChangeText={setFilterText}
         style={styles.filter}
       />
-      <SongList songs={songs} header={header} />
+      {songs.length === 0 && filterText !== "" ? (
+        <EmptyState
+          icon={SearchX}
+          title={t("noMatches.title")}
+          message={t("noMatches.message", { text: filterText })}
+        >
+          <Button label={t("noMatches.action")} onPress={() => setFilterText("")} />
+        </EmptyState>
+      ) : (
+        <SongList songs={songs} header={header} />
+      )}
     </>
   );
 }
@@ -95,5 +94,4 @@ export function SongLibrary({ onPressImport }: { onPressImport: () => void }): R
 const styles = StyleSheet.create({
   filter: { paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.lg },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, maxWidth: "100%" },
-  noMatches: { alignItems: "center", gap: SPACING.lg, padding: SPACING.xxl },
 });
