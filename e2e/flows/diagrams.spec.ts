@@ -1,4 +1,4 @@
-import { dragBy, findButton, openSong, pressButton } from "../support/actions";
+import { closeDialog, dragBy, findButton, openSong, pressButton } from "../support/actions";
 import { expect, startApp, test } from "../support/app";
 
 async function openDiagram(page, symbol) {
@@ -86,8 +86,7 @@ test("a pinned variation shows in the song's chord strip after a restart", async
   await pressButton(dialog, "Next variation");
   await pressButton(dialog, "Use in this song");
   const description = await findFretboard(dialog).getAttribute("aria-label");
-  await pressButton(dialog, "Close");
-  await expect(dialog).toBeHidden();
+  await closeDialog(page);
 
   await startApp(page);
   await openSong(page, "Wonderwall");

@@ -1,4 +1,4 @@
-import { findButton, openTab, pressButton } from "../support/actions";
+import { closeDialog, findButton, openTab, pressButton, selectOption } from "../support/actions";
 import { expect, startApp, test } from "../support/app";
 import {
   addFavorite,
@@ -39,7 +39,7 @@ test("deleting a category leaves its songs under All, uncategorized", async ({ p
   for (const rowIndex of [0, 1, 2]) {
     await openFavoriteMenu(page, rowIndex);
     await pressButton(page, "Move to category");
-    await page.getByRole("radio", { name: "Campfire" }).click();
+    await selectOption(page, "Campfire");
   }
   await pressButton(page, "Campfire");
   await pressButton(page, "Categories");
@@ -54,7 +54,7 @@ test("deleting a category leaves its songs under All, uncategorized", async ({ p
     await openFavoriteMenu(page, rowIndex);
     await pressButton(page, "Move to category");
     await expect(page.getByRole("radio", { name: "No category" })).toBeChecked();
-    await pressButton(page, "Close");
+    await closeDialog(page);
   }
 });
 

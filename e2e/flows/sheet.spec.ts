@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { findButton, openSong, pressButton } from "../support/actions";
+import { closeDialog, findButton, openSong, pressButton } from "../support/actions";
 import { expect, test } from "../support/app";
 import { LONG_SONG_TITLE, moveFingers, openSongWith } from "../support/sheet";
 import { setViewport } from "../support/viewport";
@@ -36,7 +36,7 @@ test("choosing flats respells the chords", async ({ page }) => {
   await pressButton(page, "Key A");
 
   await page.getByText("Flats", { exact: true }).click();
-  await pressButton(page, "Close");
+  await closeDialog(page);
 
   await expect(findButton(page, "Gbm")).toBeVisible();
 });

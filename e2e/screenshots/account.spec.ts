@@ -1,4 +1,4 @@
-import { findButton, openSong, pressButton } from "../support/actions";
+import { closeDialog, findButton, openSong, pressButton } from "../support/actions";
 import { expect, test } from "../support/app";
 import { captureScreen, captureState } from "../support/capture";
 import { enterCode, enterMailedCode, generateEmail, requestCode, signIn } from "../support/signIn";
@@ -51,7 +51,7 @@ test("sync problems", async ({ page, context }) => {
   await pressButton(page, "Sync now");
   await pressButton(page, "1 change couldn’t be synced");
   await captureState(page, "account-rejected");
-  await pressButton(page, "Close");
+  await closeDialog(page);
 
   await context.setOffline(true);
   await pressButton(page, "Sync now");

@@ -1,4 +1,4 @@
-import { pressButton } from "../support/actions";
+import { pressButton, selectOption } from "../support/actions";
 import { test } from "../support/app";
 import { captureScreen, captureState } from "../support/capture";
 
@@ -33,7 +33,7 @@ test("upright neck in another tuning", async ({ page }) => {
   await pressButton(page, "Settings");
   await pressButton(page, "Upright");
   await pressButton(page, "Guitar tuning, Standard");
-  await page.getByRole("radio", { name: "Drop D" }).click();
+  await selectOption(page, "Drop D");
   await pressButton(page, "Back");
   await pressButton(page, "Chords");
   await captureState(page, "chords-upright");

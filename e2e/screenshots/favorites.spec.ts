@@ -1,4 +1,4 @@
-import { findButton, openTab, pressButton } from "../support/actions";
+import { closeDialog, findButton, openTab, pressButton } from "../support/actions";
 import { expect, test } from "../support/app";
 import { captureScreen, captureState } from "../support/capture";
 import {
@@ -31,7 +31,7 @@ test("a short list and its menus", async ({ page }) => {
   await openTab(page, "Favorites");
   await openFavoriteMenu(page, 2);
   await captureState(page, "favorites-menu");
-  await pressButton(page, "Close");
+  await closeDialog(page);
 
   await openFavoriteMenu(page, 0);
   await pressButton(page, "Remove from favorites");
@@ -64,7 +64,7 @@ test("a long list and categories", async ({ page }) => {
   await openFavoriteMenu(page, 0);
   await pressButton(page, "Move to category");
   await captureState(page, "favorites-move");
-  await pressButton(page, "Close");
+  await closeDialog(page);
 
   await pressButton(page, "Open mic");
   await captureState(page, "favorites-empty-category");

@@ -1,4 +1,4 @@
-import { findButton, findSongRow, openTab, pressButton } from "../support/actions";
+import { closeDialog, findButton, findSongRow, openTab, pressButton } from "../support/actions";
 import { expect, startApp, test } from "../support/app";
 import { captureScreen, captureState } from "../support/capture";
 import { findField, pickFiles, typeNewSong } from "../support/mySongs";
@@ -43,7 +43,7 @@ test("editor", async ({ page }) => {
   await captureScreen(page, "editor");
   await page.getByText("Preview").click();
   await captureState(page, "editor-preview");
-  await pressButton(page, "Close");
+  await closeDialog(page);
   await captureState(page, "editor-discard");
 });
 

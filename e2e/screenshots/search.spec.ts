@@ -1,4 +1,10 @@
-import { findButton, findSongRow, pressButton, searchSongs } from "../support/actions";
+import {
+  findButton,
+  findSongRow,
+  pressButton,
+  searchSongs,
+  selectOption,
+} from "../support/actions";
 import { expect, test } from "../support/app";
 import { captureScreen, captureState } from "../support/capture";
 import { saveAllResults } from "../support/favorites";
@@ -73,7 +79,7 @@ test("save all, and offline with favorites", async ({ page, context }) => {
   await page.route("**/songs/batch", () => {});
   await pressButton(page, "Save all to favorites");
   await captureState(page, "search-save-all-picker");
-  await page.getByRole("radio", { name: "No category" }).click();
+  await selectOption(page, "No category");
   await captureState(page, "search-save-all-progress");
   await expect(findButton(page, "Try again")).toBeVisible();
   await captureState(page, "search-save-all-failed");

@@ -1,4 +1,12 @@
-import { findButton, findSongRow, openSong, pressButton, searchSongs } from "../support/actions";
+import {
+  closeDialog,
+  findButton,
+  findSongRow,
+  openSong,
+  pressButton,
+  searchSongs,
+  selectOption,
+} from "../support/actions";
 import { expect, test } from "../support/app";
 import { captureScreen, captureState } from "../support/capture";
 import { typeNewSong } from "../support/mySongs";
@@ -17,18 +25,19 @@ test("sheet, pickers and tabs", async ({ page }) => {
   await openSong(page, LONG_SONG_TITLE);
   await findButton(page, "Transpose up").dblclick();
   await pressButton(page, "Add to favorites");
+  await expect(findButton(page, "Remove from favorites")).toBeVisible();
   await captureScreen(page, "sheet");
 
   await pressButton(page, "Key A");
   await captureState(page, "sheet-key");
-  await pressButton(page, "Close");
+  await closeDialog(page);
   await pressButton(page, "No capo");
   await captureState(page, "sheet-capo");
-  await page.getByRole("radio", { name: "Capo 2," }).click();
+  await selectOption(page, "Capo 2,");
   await pressButton(page, "G diagram");
   await pressButton(page, "Piano");
   await captureState(page, "sheet-capo-piano");
-  await pressButton(page, "Close");
+  await closeDialog(page);
   await captureState(page, "sheet-instrument-offer");
   await pressButton(page, "Hide chord diagrams");
   await pressButton(page, "Remove from favorites");

@@ -8,6 +8,18 @@ export async function pressButton(scope: Page | Locator, name: string | RegExp) 
   await findButton(scope, name).click();
 }
 
+/** Closes the open bottom sheet, and waits until its backdrop no longer takes clicks. */
+export async function closeDialog(page: Page) {
+  await pressButton(page, "Close");
+  await expect(page.getByRole("dialog")).toBeHidden();
+}
+
+/** Chooses an option of the open bottom sheet, and waits until the sheet has closed. */
+export async function selectOption(page: Page, name: string) {
+  await page.getByRole("radio", { name }).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole("tab", { name }).click();
 }

@@ -27,13 +27,18 @@ async function saveStableScreenshot(page: Page, name: string) {
   await expect.poll(isStable, { intervals: [250] }).toBe(true);
 }
 
+/** The page must be idle: a render that reads the media query first suppresses its change event. */
+async function setColorScheme(page: Page, colorScheme: "light" | "dark") {
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator("body")).toHaveCSS("background-color", BACKGROUND_COLORS[colorScheme]);
+}
+
 /** Captures the current state in both themes. */
 export async function captureState(page: Page, name: string) {
-  for (const [colorScheme, backgroundColor] of Object.entries(BACKGROUND_COLORS)) {
-    await page.emulateMedia({ colorScheme });
-    await expect(page.locator("body")).toHaveCSS("background-color", backgroundColor);
-    await saveStableScreenshot(page, `${name}.${colorScheme}`);
-  }
+  await saveStableScreenshot(page, `${name}.light`);
+  await setColorScheme(page, "dark");
+  await saveStableScreenshot(page, `${name}.dark`);
+  await setColorScheme(page, "light");
 }
 
 /** Captures a main screen in both themes, and then narrow, in landscape and on a tablet. */

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import { dragBy, findButton, openSong, pressButton, searchSongs } from "./actions";
+import { dragBy, findButton, openSong, pressButton, searchSongs, selectOption } from "./actions";
 
 export async function addFavorite(page: Page, title: string) {
   await openSong(page, title);
@@ -13,7 +13,7 @@ export async function saveAllResults(page: Page, query: string, resultCount: num
   await searchSongs(page, query);
   await expect(page.getByRole("heading", { name: `${resultCount} songs` })).toBeVisible();
   await pressButton(page, "Save all to favorites");
-  await page.getByRole("radio", { name: "No category" }).click();
+  await selectOption(page, "No category");
   await expect(page.getByRole("status")).toContainText("Added");
 }
 
