@@ -168,3 +168,12 @@ def test_copy_of_a_song_with_the_longest_title_can_be_pushed(phone, tablet):
 
     assert copy["title"] == "t" * 200 + " (conflict copy)"
     assert response["rejected"] == []
+
+
+def test_edit_of_the_song_that_lost_a_tie_keeps_the_winner(phone, tablet, new_device):
+    push_song(phone, 1, "Slower")
+    push_song(tablet, 1, "Louder")
+
+    push_song(tablet, 2, "Louder still", base=build_time(1))
+
+    assert "Slower" in [body for _, body in pull_songs(new_device)]

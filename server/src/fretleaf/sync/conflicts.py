@@ -49,5 +49,9 @@ def resolve_conflict(winner: Record, loser: Record) -> list[Record]:
     if loser.payload and winner.record_type is RecordType.NOTES:
         return [append_losing_note(winner, loser.payload)]
     if loser.payload and winner.record_type is RecordType.USER_SONGS:
-        return [winner, *copy_losing_song(winner, loser.payload)]
+        copies = copy_losing_song(winner, loser.payload)
+        if copies and winner.updated_at == loser.updated_at:
+            # A new updatedAt, so that no edit of the loser passes for an edit of the winner.
+            winner = replace(winner, updated_at=winner.updated_at + MILLISECOND)
+        return [winner, *copies]
     return [winner]
