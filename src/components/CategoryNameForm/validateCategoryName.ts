@@ -1,6 +1,7 @@
 import { string } from "yup";
 
 import { MAX_CATEGORY_NAME_LENGTH } from "@/lib/limits";
+import { removeUnstorableCharacters } from "@/lib/songs/validation";
 
 interface CategoryNameValidation {
   /** The text as it is stored: composed characters, single spaces, none at either end. */
@@ -10,7 +11,7 @@ interface CategoryNameValidation {
 
 const nameSchema = string()
   .defined()
-  .transform((text: string) => text.normalize().replace(/\s+/g, " "))
+  .transform((text: string) => removeUnstorableCharacters(text).normalize().replace(/\s+/g, " "))
   .trim();
 
 /** A name is a duplicate if it equals one of `otherNames` in anything but case. */

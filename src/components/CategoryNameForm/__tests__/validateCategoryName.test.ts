@@ -15,3 +15,7 @@ test.each([
 test("whitespace is trimmed and collapsed", () => {
   expect(validateCategoryName("  Open \n mic ", []).name).toBe("Open mic");
 });
+
+test("a NUL character is removed", () => {
+  expect(validateCategoryName("Open\0 mic", []).name).toBe("Open mic");
+});
