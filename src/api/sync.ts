@@ -4,9 +4,9 @@ import { fetchBody, type ApiClient, type ApiSchemas } from "./client";
 /** Long enough for a full batch and a full page on a slow mobile connection. */
 const SYNC_TIMEOUT_MS = 90_000;
 
-export type SyncRequest = ApiSchemas["SyncRequest"];
+type SyncRequest = ApiSchemas["SyncRequest"];
 
-export type SyncResponse = ApiSchemas["SyncResponse"];
+type SyncResponse = ApiSchemas["SyncResponse"];
 
 export function postSync(api: ApiClient, token: string, body: SyncRequest): Promise<SyncResponse> {
   const headers = buildBearerHeaders(token);

@@ -1,6 +1,6 @@
 import { and, sql, type SQL } from "drizzle-orm";
 
-import { normalizeText } from "@/lib/songs";
+import { normalizeSearchText } from "@/lib/songs";
 
 import type { favorites, userSongs } from "./schema";
 
@@ -9,7 +9,7 @@ export function matchFilterText(
   table: typeof favorites | typeof userSongs,
   filterText: string,
 ): SQL | undefined {
-  const words = normalizeText(filterText).split(/\s+/).filter(Boolean);
+  const words = normalizeSearchText(filterText).split(/\s+/).filter(Boolean);
   return and(
     ...words.map((word) => sql`instr(${table.titleKey} || ' ' || ${table.artistKey}, ${word}) > 0`),
   );

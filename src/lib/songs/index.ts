@@ -1,3 +1,3 @@
-export { buildSearchKeys, normalizeText } from "./searchKeys";
+export { buildSearchKeys, normalizeSearchText } from "./searchKeys";
 export { SONG_TYPES, type Song, type SongSummary } from "./song";
 export { buildUserSongRef, parseUserSongId, USER_SONG_REF_PREFIX } from "./songRef";

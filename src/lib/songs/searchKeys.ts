@@ -14,7 +14,7 @@ const BASE_LETTERS: Record<string, string> = {
 const UNDECOMPOSED_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join("")}]`, "g");
 
 /** Removes case, accents and punctuation: "Don't Café" gives "dont cafe". */
-export function normalizeText(text: string): string {
+export function normalizeSearchText(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
@@ -29,5 +29,5 @@ export function buildSearchKeys(
   title: string,
   artist: string | null,
 ): { titleKey: string; artistKey: string } {
-  return { titleKey: normalizeText(title), artistKey: normalizeText(artist ?? "") };
+  return { titleKey: normalizeSearchText(title), artistKey: normalizeSearchText(artist ?? "") };
 }

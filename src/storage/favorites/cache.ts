@@ -8,7 +8,7 @@ import { favorites } from "@/storage/schema";
 
 const CACHE_CHANGE: DatabaseChange = { recordTypes: ["favorites"], isLocalEdit: false };
 
-export type FavoriteRow = typeof favorites.$inferSelect;
+type FavoriteRow = typeof favorites.$inferSelect;
 
 export interface Favorite {
   /** The cached copy. Its body is "" for an own song, which is stored in its own table. */

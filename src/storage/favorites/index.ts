@@ -1,4 +1,4 @@
-export { getFavorite, markFavoriteRemoved, refreshFavorite, type Favorite } from "./cache";
+export { getFavorite, markFavoriteRemoved, refreshFavorite } from "./cache";
 export {
   addFavorites,
   moveFavorite,

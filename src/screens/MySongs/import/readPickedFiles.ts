@@ -1,5 +1,5 @@
 import { MAX_FILE_BYTES, readSongFile, type FileRefusal, type SongFields } from "@/lib/songFiles";
-import { normalizeText } from "@/lib/songs";
+import { normalizeSearchText } from "@/lib/songs";
 import type { UserSongFields } from "@/lib/songs/validation";
 import type { PickedFile } from "@/services/types";
 
@@ -37,7 +37,7 @@ async function readPickedFile(file: PickedFile): Promise<FileResult> {
 }
 
 function buildNameKey({ title, artist }: SongName): string {
-  return `${normalizeText(title)}/${normalizeText(artist)}`;
+  return `${normalizeSearchText(title)}/${normalizeSearchText(artist)}`;
 }
 
 /** Reads one file at a time, so that only one file's bytes are in memory. */
