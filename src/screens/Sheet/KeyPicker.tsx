@@ -25,6 +25,10 @@ function listKeyChoices({ writtenSheet, options }: SongArrangement): KeyChoice[]
   });
 }
 
+function getOriginalKey({ writtenSheet, options }: SongArrangement): string | null {
+  return arrangeSheet(writtenSheet, { ...options, offset: 0, spelling: null }).soundingKey;
+}
+
 interface KeyPickerProps {
   arrangement: SongArrangement;
   onChange: UpdateSongPrefs;
@@ -36,12 +40,12 @@ export function KeyPicker({ arrangement, onChange, onClose }: KeyPickerProps): R
   const { t } = useTranslation("sheet");
   const { options } = arrangement;
   const choices = useMemo(() => listKeyChoices(arrangement), [arrangement]);
-  const originalKey = choices.find(({ offset }) => offset === 0)?.key;
+  const originalKey = useMemo(() => getOriginalKey(arrangement), [arrangement]);
 
   return (
     <BottomSheet
       title={t("key.label")}
-      subtitle={originalKey && t("key.original", { key: originalKey })}
+      subtitle={originalKey ? t("key.original", { key: originalKey }) : undefined}
       onClose={onClose}
     >
       <View style={styles.grid}>

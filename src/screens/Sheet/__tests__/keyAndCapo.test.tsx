@@ -62,6 +62,16 @@ test("no capo position of a transposed song is marked as written", async () => {
   expect(screen.queryByText(/as written/)).not.toBeOnTheScreen();
 });
 
+test("the original key keeps its spelling when sharps are chosen", async () => {
+  await renderSheet({ key: "Eb", body: "[Eb]Pull" });
+  await pressButton("Key Eb");
+
+  await selectSegment("Sharps");
+  await screen.findByRole("button", { name: "G#" });
+
+  expect(screen.getByText("Originally in Eb")).toBeOnTheScreen();
+});
+
 test("choosing a key transposes by the shortest distance", async () => {
   await renderSheet();
   await pressButton("Key G");
