@@ -1,9 +1,10 @@
 /** `npm run dev`: prepares the database, then runs the API, the worker, the mail sink and Expo. */
-import { spawn } from "node:child_process";
+import { spawn, type ChildProcess } from "node:child_process";
+import { lookup } from "node:dns/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
-import concurrently from "concurrently";
+import concurrently, { type ConcurrentlyResult } from "concurrently";
 
 import {
   prepareDatabase,
@@ -14,6 +15,7 @@ import {
 } from "./server";
 
 const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, "dev");
+const EXPO_API_HOST = "api.expo.dev";
 
 const { values: options } = parseArgs({
   options: {
@@ -37,41 +39,62 @@ const SERVER_COMMANDS = {
   mail: 'python -m dev.mail_sink "$MAILDIR"',
 };
 
-prepareDatabase(serverEnvironment, options["reset-database"]);
-runServerCommand(
-  ["flask", "catalog", "import", path.join(DEV_DIRECTORY, "catalog")],
-  serverEnvironment,
-);
+function loadSampleCatalog(): void {
+  prepareDatabase(serverEnvironment, options["reset-database"]);
+  runServerCommand(
+    ["flask", "catalog", "import", path.join(DEV_DIRECTORY, "catalog")],
+    serverEnvironment,
+  );
+}
 
-const servers = concurrently(
-  Object.entries(SERVER_COMMANDS).map(([name, command]) => ({
+function startServers(): ConcurrentlyResult {
+  const commands = Object.entries(SERVER_COMMANDS).map(([name, command]) => ({
     name,
     command: `poetry run ${command}`,
     env: serverEnvironment,
-  })),
-  { cwd: SERVER_DIRECTORY, killOthersOn: ["failure", "success"] },
-);
+  }));
+  return concurrently(commands, { cwd: SERVER_DIRECTORY, killOthersOn: ["failure", "success"] });
+}
 
-// Expo gets the terminal itself, since it shows its QR code and reads keys only on one.
-const expo = spawn(
-  process.execPath,
-  [require.resolve("expo/bin/cli"), "start", "--port", options["app-port"]],
-  {
+/** Offline mode lets Expo start without the internet, but it then cannot install Expo Go. */
+async function detectOfflineMode(): Promise<"0" | "1"> {
+  try {
+    await lookup(EXPO_API_HOST);
+    return "0";
+  } catch {
+    return "1";
+  }
+}
+
+/** Expo gets the terminal itself, since it shows its QR code and reads keys only on one. */
+function startExpo(offlineMode: string): ChildProcess {
+  const commandLine = [require.resolve("expo/bin/cli"), "start", "--port", options["app-port"]];
+  return spawn(process.execPath, commandLine, {
     cwd: DEV_DIRECTORY,
     stdio: "inherit",
     env: {
-      EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       ...process.env,
+      EXPO_OFFLINE: offlineMode,
       EXPO_PUBLIC_API_PORT: options["api-port"],
     },
-  },
-);
+  });
+}
 
-// When either side stops, so does the other.
-expo.on("exit", () => servers.commands.forEach((command) => command.kill()));
-servers.result
-  .catch(() => {
+async function runDevelopment(): Promise<void> {
+  const offlineMode = process.env.EXPO_OFFLINE ?? (await detectOfflineMode());
+  loadSampleCatalog();
+  const servers = startServers();
+  const expo = startExpo(offlineMode);
+
+  // When either side stops, so does the other.
+  expo.on("exit", () => servers.commands.forEach((command) => command.kill()));
+  try {
+    await servers.result;
+  } catch {
     process.exitCode = 1;
-  })
-  .finally(() => expo.kill());
+  }
+  expo.kill();
+}
+
+void runDevelopment();
